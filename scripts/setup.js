@@ -1,0 +1,42 @@
+// Installs and builds whatever a checkout lacks. It imports no package until they are installed.
+import { spawnSync } from 'node:child_process';
+import { existsSync, readFileSync, readdirSync, statSync } from 'node:fs';
+import { BIBLE_PATH, fromRoot } from './paths.js';
+
+const readJson = (path) => JSON.parse(readFileSync(fromRoot(path), 'utf8'));
+
+function isInstalled() {
+  const { dependencies, devDependencies } = readJson('package.json');
+  return Object.entries({ ...dependencies, ...devDependencies }).every(([name, version]) => {
+    const manifest = `node_modules/${name}/package.json`;
+    return existsSync(fromRoot(manifest)) && readJson(manifest).version === version;
+  });
+}
+
+function isBibleCurrent() {
+  const sources = readdirSync(fromRoot('scripts/bible')).map((name) =>
+    fromRoot(`scripts/bible/${name}`),
+  );
+  return (
+    existsSync(BIBLE_PATH) &&
+    sources.every((path) => statSync(path).mtimeMs <= statSync(BIBLE_PATH).mtimeMs)
+  );
+}
+
+if (!isInstalled()) {
+  // The flags undo what `npm install --global` and `npm pack --dry-run` hand down to their scripts.
+  const { status } = spawnSync(
+    'npm ci --include=dev --global=false --location=project --dry-run=false --no-audit --no-fund',
+    {
+      cwd: fromRoot(''),
+      // On stderr, so that `npm pack` still prints only its file's name.
+      stdio: ['ignore', 2, 2],
+      shell: true,
+    },
+  );
+  if (status !== 0) process.exit(status ?? 1);
+}
+if (!isBibleCurrent()) {
+  console.error('Building the Bible…');
+  (await import('./bible/build.js')).buildBible(BIBLE_PATH);
+}

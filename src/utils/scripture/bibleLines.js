@@ -1,0 +1,45 @@
+/** @import { Passage } from './numbering.js' */
+import { passageName } from './passage.js';
+
+/**
+ * One piece of a verse as the Bible file stores it. `starts` is the kind of block that the piece
+ * opens, or null where it runs on. Square brackets in `text` mark italics.
+ * @typedef {'paragraph' | 'stanza' | 'line' | 'verse' | 'title' | 'heading'} BlockKind
+ * @typedef {{verse: number, starts: BlockKind | null, text: string}} Line
+ * @typedef {{verse: number, text: string, opensVerse: boolean}} Piece
+ * @typedef {{kind: BlockKind, pieces: Piece[]}} Block
+ */
+
+/** Whether a kind of block stands above verses rather than holding them. @param {BlockKind | null} kind */
+export const isCaption = (kind) => kind === 'title' || kind === 'heading';
+
+/**
+ * @param {Line[]} lines One chapter's.
+ * @returns {Block[]}
+ */
+export function toBlocks(lines) {
+  /** @type {Block[]} */
+  const blocks = [];
+  let opened = 0;
+  for (const { verse, starts, text } of lines) {
+    if (starts) blocks.push({ kind: starts, pieces: [] });
+    const opensVerse = !isCaption(starts) && verse !== opened;
+    if (opensVerse) opened = verse;
+    blocks[blocks.length - 1].pieces.push({ verse, text, opensVerse });
+  }
+  return blocks;
+}
+
+/** Runs that alternate between upright and italic, upright first. @param {string} text */
+export const splitItalics = (text) => text.split(/[[\]]/);
+
+/** The verses' words alone, for quoting. @param {Line[]} lines */
+export const plainText = (lines) =>
+  lines
+    .filter((line) => line.text && !isCaption(line.starts))
+    .map((line) => splitItalics(line.text).join(''))
+    .join(' ');
+
+/** Text, reference and translation, as copied or inserted. @type {(lines: Line[], passage: Passage) => string} */
+export const quotation = (lines, passage) =>
+  `${plainText(lines)} (${passageName(passage)}, ${passage.translation})`;

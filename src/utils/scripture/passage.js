@@ -1,0 +1,143 @@
+/** @import { Passage, Translation } from './numbering.js' */
+import { BOOKS, PSALMS, bookByNumber } from './books.js';
+import {
+  chapterCount,
+  convertVerse,
+  hasText,
+  isNumbered,
+  otherTranslation,
+  verseCount,
+  verseId,
+  verseParts,
+} from './numbering.js';
+
+/**
+ * A passage as people write it, where a missing verse means the chapter's edge.
+ * @typedef {{chapter: number, verse?: number}} Point
+ * @typedef {{book: number, start: Point, end: Point}} Citation
+ */
+
+/** @type {(translation: Translation, id: number) => Passage} */
+export const versePassage = (translation, id) => ({ translation, first: id, last: id });
+
+/** @type {(translation: Translation, id: number) => Passage} */
+export const chapterPassage = (translation, id) => {
+  const { book, chapter } = verseParts(id);
+  return {
+    translation,
+    first: verseId(book, chapter, 1),
+    last: verseId(book, chapter, verseCount(translation, book, chapter)),
+  };
+};
+
+/** @param {Passage} passage Within one chapter. */
+export const versesOf = ({ first, last }) =>
+  Array.from({ length: last - first + 1 }, (_, index) => first + index);
+
+/** @type {(passage: Passage, exists?: typeof hasText) => boolean} */
+export const passageExists = ({ translation, first, last }, exists = isNumbered) =>
+  first <= last &&
+  verseParts(first).book === verseParts(last).book &&
+  exists(translation, first) &&
+  exists(translation, last);
+
+/**
+ * The cited passage in the preferred translation or, failing that, the other.
+ * @param {Citation} citation
+ * @param {Translation} preferred
+ * @param {typeof hasText} [exists]
+ * @returns {Passage | undefined}
+ */
+export function resolveCitation({ book, start, end }, preferred, exists = hasText) {
+  return [preferred, otherTranslation(preferred)]
+    .map((translation) => ({
+      translation,
+      first: verseId(book, start.chapter, start.verse ?? 1),
+      last: verseId(book, end.chapter, end.verse ?? verseCount(translation, book, end.chapter)),
+    }))
+    .find((passage) => passageExists(passage, exists));
+}
+
+/** @param {Passage} passage */
+export function isWholeChapters({ translation, first, last }) {
+  return verseParts(first).verse === 1 && last === chapterPassage(translation, last).last;
+}
+
+/** @type {(passage: Passage, translation: Translation, id: number) => boolean} */
+export const passageCovers = (passage, translation, id) => {
+  const own = convertVerse(id, translation, passage.translation);
+  return own >= passage.first && own <= passage.last;
+};
+
+/**
+ * The same words in a translation where that has them, as one run; otherwise the passage as it is.
+ * @type {(passage: Passage, translation: Translation) => Passage}
+ */
+export const inTranslation = ({ translation: from, first, last }, translation) => {
+  const moved = {
+    translation,
+    first: convertVerse(first, from, translation),
+    last: convertVerse(last, from, translation),
+  };
+  const isSameRun = moved.last - moved.first === last - first && passageExists(moved, hasText);
+  if (isSameRun) return moved;
+  const own = { translation: from, first, last };
+  return passageExists(own, hasText) ? own : { ...own, translation: otherTranslation(from) };
+};
+
+/**
+ * The first verse of the next or previous chapter, across books.
+ * @type {(id: number, step: 1 | -1) => number | undefined}
+ */
+export const adjacentChapter = (id, step) => {
+  const { book, chapter } = verseParts(id);
+  if (chapter + step >= 1 && chapter + step <= chapterCount(book)) {
+    return verseId(book, chapter + step, 1);
+  }
+  if (!bookByNumber(book + step)) return undefined;
+  return verseId(book + step, step === 1 ? 1 : chapterCount(book + step), 1);
+};
+
+/**
+ * As in "Romans 8:28–30".
+ * @param {Passage} passage
+ */
+export function passageName(passage) {
+  const [start, end] = [verseParts(passage.first), verseParts(passage.last)];
+  const isOneChapter = start.chapter === end.chapter;
+  const name = start.book === PSALMS && isOneChapter ? 'Psalm' : bookByNumber(start.book).name;
+  if (isWholeChapters(passage)) {
+    return `${name} ${start.chapter}${isOneChapter ? '' : `–${end.chapter}`}`;
+  }
+  const opening = `${name} ${start.chapter}:${start.verse}`;
+  if (passage.first === passage.last) return opening;
+  return `${opening}–${isOneChapter ? '' : `${end.chapter}:`}${end.verse}`;
+}
+
+/**
+ * As in "Rom.8.28-Rom.8.30".
+ * @param {Passage} passage
+ */
+export function toOsis(passage) {
+  const whole = isWholeChapters(passage);
+  const [start, end] = [passage.first, passage.last].map((id) => {
+    const { book, chapter, verse } = verseParts(id);
+    return `${bookByNumber(book).osis}.${chapter}${whole ? '' : `.${verse}`}`;
+  });
+  return start === end ? start : `${start}-${end}`;
+}
+
+/**
+ * @param {string} osis
+ * @param {Translation} translation Gives way to the other one where it lacks the numbers.
+ */
+export function fromOsis(osis, translation) {
+  const match = /^(\w+)\.(\d{1,3})(?:\.(\d{1,3}))?(?:-\1\.(\d{1,3})(?:\.(\d{1,3}))?)?$/.exec(osis);
+  const book = BOOKS.find((each) => each.osis.toLowerCase() === match?.[1].toLowerCase());
+  if (!match || !book) return undefined;
+  /** @type {(chapter: string, verse?: string) => Point} */
+  const point = (chapter, verse) => ({ chapter: +chapter, verse: verse ? +verse : undefined });
+  const start = point(match[2], match[3]);
+  const end = match[4] ? point(match[4], match[5]) : start;
+  return resolveCitation({ book: book.number, start, end }, translation, isNumbered);
+}

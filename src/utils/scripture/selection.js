@@ -1,0 +1,28 @@
+/** @import { Passage, Translation } from './numbering.js' */
+import { chapterPassage, passageCovers, versePassage, versesOf } from './passage.js';
+
+/**
+ * The selection after a tap: outside it extends it, and on an end takes that verse off.
+ * @type {(selection: Passage | undefined, translation: Translation, verse: number) => Passage | undefined}
+ */
+export const toggleVerse = (selection, translation, verse) => {
+  if (!selection) return versePassage(translation, verse);
+  const { first, last } = selection;
+  if (verse === first) return first === last ? undefined : { translation, first: first + 1, last };
+  if (verse === last) return { translation, first, last: last - 1 };
+  if (verse > first && verse < last) return versePassage(translation, verse);
+  return { translation, first: Math.min(first, verse), last: Math.max(last, verse) };
+};
+
+/**
+ * A passage in another translation, as far as it lies in the chapter of one of its verses there.
+ * @type {(passage: Passage, to: Translation, shownVerse: number) => Passage | undefined}
+ */
+export const carryOver = (passage, to, shownVerse) => {
+  const verses = versesOf(chapterPassage(to, shownVerse)).filter((verse) =>
+    passageCovers(passage, to, verse),
+  );
+  return verses.length > 0
+    ? { translation: to, first: verses[0], last: verses[verses.length - 1] }
+    : undefined;
+};
