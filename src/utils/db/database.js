@@ -1,0 +1,72 @@
+import { DAMAGED, JournalError, describeFailure } from '../journal/failure.js';
+
+/**
+ * @typedef {string | number | null} Value
+ * @typedef {[sql: string, params?: Value[]]} Statement
+ * @typedef {any} Row
+ *
+ * @typedef {object} Driver
+ * @property {(statements: Statement[]) => Promise<Row[][]>} run In order, stopping at an error.
+ *
+ * @typedef {object} Connection
+ * @property {(sql: string, params?: Value[]) => Promise<Row[]>} query
+ * @property {(statements: Statement[]) => Promise<Row[][]>} batch
+ *
+ * @typedef {ReturnType<typeof createDatabase>} Database
+ */
+
+/**
+ * Puts all work on one queue, so that a transaction never takes in another caller's statements.
+ * @param {Driver} driver
+ */
+export function createDatabase(driver) {
+  /** @type {Promise<unknown>} */
+  let queue = Promise.resolve();
+  let isDamaged = false;
+
+  /** @type {Connection} */
+  const direct = {
+    query: async (sql, params) => (await driver.run([[sql, params]]))[0],
+    batch: (statements) => driver.run(statements),
+  };
+
+  /** @template T @param {() => Promise<T>} work */
+  function enqueue(work) {
+    const result = queue.then(work);
+    queue = result.catch((error) => {
+      isDamaged ||= describeFailure(error).kind === 'damaged';
+    });
+    return result;
+  }
+
+  /** @template T @param {() => Promise<T>} work Begins and commits a transaction. */
+  const write = (work) =>
+    enqueue(async () => {
+      if (isDamaged) throw new JournalError(DAMAGED, 'damaged');
+      try {
+        return await work();
+      } catch (error) {
+        // On a full disk SQLite has already rolled back, and then refuses to do it again.
+        await direct.query('ROLLBACK').catch(() => {});
+        throw error;
+      }
+    });
+
+  return {
+    /** For reading. @type {Connection['query']} */
+    query: (sql, params) => enqueue(() => direct.query(sql, params)),
+    /** All or nothing. @type {Connection['batch']} */
+    batch: (statements) =>
+      write(async () => (await driver.run([['BEGIN'], ...statements, ['COMMIT']])).slice(1, -1)),
+    /** @template T @param {(connection: Connection) => Promise<T>} work */
+    transaction: (work) =>
+      write(async () => {
+        await direct.query('BEGIN');
+        const result = await work(direct);
+        await direct.query('COMMIT');
+        return result;
+      }),
+    /** Several reads with no write between them. @template T @param {(connection: Connection) => Promise<T>} work */
+    snapshot: (work) => enqueue(() => work(direct)),
+  };
+}

@@ -1,0 +1,144 @@
+/** @import { EntryFilter, EntrySummary } from '../journal/records.js' */
+/** @import { Search, Term } from '../journal/searchQuery.js' */
+/** @import { Passage } from '../scripture/numbering.js' */
+/** @import { Database, Value } from './database.js' */
+import { purgeCutoff } from '../journal/dates.js';
+import { EXCERPT_LENGTH, createMatcher, firstLine, matchingExcerpt } from '../journal/excerpt.js';
+import { parseSearch } from '../journal/searchQuery.js';
+import { TRANSLATIONS, spansIn, verseId, verseParts } from '../scripture/numbering.js';
+
+/** @typedef {[sql: string, ...params: Value[]]} Clause */
+
+// Each list walks an index that is already in its order and tests keys against the matches, so
+// there is no sort, and only the rows of one page are read.
+const LISTS = {
+  newest: {
+    index: 'entriesNewest',
+    where: 'deletedAt IS NULL',
+    order: 'sermonDate DESC, createdAt DESC',
+  },
+  prayers: {
+    index: 'entriesPrayers',
+    where: 'deletedAt IS NULL AND prayerStatus IS NOT NULL',
+    order: 'prayerStatus DESC, answeredAt DESC, sermonDate DESC, createdAt DESC',
+  },
+  deleted: { index: 'entriesDeleted', where: 'deletedAt IS NOT NULL', order: 'deletedAt DESC' },
+};
+const MATCHING_TEXT = 'SELECT rowid FROM search WHERE search MATCH ?';
+const ORDINALS = ['1', '2', '3', 'i', 'ii', 'iii', '1st', '2nd', '3rd', 'first', 'second', 'third'];
+
+/** @type {(clauses: Clause[], joint: string) => Clause} */
+const join = (clauses, joint) => [
+  clauses.map(([sql]) => sql).join(joint),
+  ...clauses.flatMap(([, ...params]) => params),
+];
+/** @type {(select: Clause) => Clause} */
+const keyIn = ([sql, ...params]) => [`+key IN (${sql})`, ...params];
+
+/** Folded words hold no quotation marks, so they are never FTS5 syntax. @param {Term} term */
+const phrase = ({ words, isPrefix }) => `"${words.join(' ')}"${isPrefix ? '*' : ''}`;
+
+/** "John 3:16" is also the tail of "1 John 3:16". @param {string[]} words */
+const citedAs = (words) => {
+  const numbered = ORDINALS.map((ordinal) => `"${ordinal} ${words.join(' ')}"`).join(' OR ');
+  return `"${words.join(' ')}"${/^j(oh?|h?n|ohn)\d*$/.test(words[0]) ? ` NOT (${numbered})` : ''}`;
+};
+
+/**
+ * Selects the links that overlap a passage, in whichever numbering each was made.
+ * @type {(columns: string, passage: Passage, condition?: string) => Clause}
+ */
+const overlapping = (columns, passage, condition = 'TRUE') =>
+  join(
+    TRANSLATIONS.flatMap((translation) =>
+      spansIn(passage, translation).map(
+        ([first, last]) =>
+          /** @type {Clause} */ ([
+            `SELECT ${columns} FROM links JOIN entries ON entries.id = entryId
+        WHERE links.deletedAt IS NULL AND source <> 'dismissed' AND ${condition}
+          AND translation = ? AND first BETWEEN ? AND ? AND last >= ?`,
+            translation,
+            verseId(verseParts(first).book, 0, 0),
+            last,
+            first,
+          ]),
+      ),
+    ),
+    ' UNION ALL ',
+  );
+
+/** @type {(search: Search) => Clause[]} */
+const searchClauses = ({ terms, references }) => {
+  const clauses = terms.length > 0 ? [keyIn([MATCHING_TEXT, terms.map(phrase).join(' ')])] : [];
+  if (references.length > 0) {
+    const linked = references.map(({ passage }) => overlapping('key', passage));
+    const spelledOut = references
+      .filter(({ words }) => words.length > 0)
+      .map(({ words }) => /** @type {Clause} */ ([MATCHING_TEXT, citedAs(words)]));
+    clauses.push(keyIn(join([...linked, ...spelledOut], ' UNION ALL ')));
+  }
+  // A query with nothing to look for, such as "%", finds nothing.
+  return clauses.length > 0 ? clauses : [['FALSE']];
+};
+
+/** @type {(filter: EntryFilter, search?: Search) => Clause} */
+const source = ({ list = 'newest', type, tag, passage, prayerStatus }, search) => {
+  /** @type {Clause[]} */
+  const clauses = [[LISTS[list].where]];
+  if (list === 'deleted') clauses.push(['deletedAt >= ?', purgeCutoff()]);
+  if (type) clauses.push(['type = ?', type]);
+  if (prayerStatus) clauses.push(['prayerStatus = ?', prayerStatus]);
+  if (tag)
+    clauses.push(keyIn(["SELECT entryKey FROM labels WHERE field = 'tag' AND value = ?", tag]));
+  if (passage) clauses.push(keyIn(overlapping('key', passage)));
+  if (search) clauses.push(...searchClauses(search));
+  const [where, ...params] = join(clauses, ' AND ');
+  return [`entries INDEXED BY ${LISTS[list].index} WHERE ${where}`, ...params];
+};
+
+/** @param {Database} db */
+export const entryLists = (db) => ({
+  /** @type {(filter: EntryFilter, limit: number, offset?: number) => Promise<EntrySummary[]>} */
+  async listEntries(filter, limit, offset = 0) {
+    const search = filter.query?.trim() ? parseSearch(filter.query, filter.translation) : undefined;
+    const [from, ...params] = source(filter, search);
+    const text = search
+      ? 'speaker, church, tags, body'
+      : `substr(ltrim(body, char(9, 10, 13, 32)), 1, ${EXCERPT_LENGTH}) AS body`;
+    const rows = await db.query(
+      `SELECT id, type, title, sermonDate, answeredAt, deletedAt, ${text} FROM ${from}
+      ORDER BY ${LISTS[filter.list ?? 'newest'].order} LIMIT ? OFFSET ?`,
+      [...params, limit, offset],
+    );
+    const matcher = search && createMatcher(search);
+    return rows.map(
+      ({ id, type, title, sermonDate, answeredAt, deletedAt, body, speaker, church, tags }) => ({
+        id,
+        type,
+        title,
+        sermonDate,
+        answeredAt,
+        deletedAt,
+        excerpt: matcher
+          ? matchingExcerpt({ body, speaker, church, tags: JSON.parse(tags) }, matcher)
+          : firstLine(body),
+      }),
+    );
+  },
+
+  /**
+   * What has been written on a chapter.
+   * @type {(chapter: Passage) => Promise<{noted: Passage[], entryCount: number}>}
+   */
+  async notesOn(chapter) {
+    const isLive = '+key NOT IN (SELECT key FROM entries WHERE deletedAt IS NOT NULL)';
+    const [links, ...params] = overlapping('translation, first, last, key', chapter, isLive);
+    const [noted, [{ entryCount }]] = await db.snapshot((connection) =>
+      connection.batch([
+        [`SELECT DISTINCT translation, first, last FROM (${links})`, params],
+        [`SELECT count(DISTINCT key) AS entryCount FROM (${links})`, params],
+      ]),
+    );
+    return { noted, entryCount };
+  },
+});

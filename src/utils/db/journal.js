@@ -1,0 +1,25 @@
+/** @import { Driver } from './database.js' */
+import { journalCopies } from './copies.js';
+import { createDatabase } from './database.js';
+import { entryStore } from './entries.js';
+import { entryLists } from './entryLists.js';
+import { markStore } from './marks.js';
+import { prepareJournal } from './migrations.js';
+import { journalRestore } from './restore.js';
+import { settingsStore } from './settings.js';
+
+/** @typedef {Awaited<ReturnType<typeof openJournal>>} Journal */
+
+/** @param {Driver} driver */
+export async function openJournal(driver) {
+  const db = createDatabase(driver);
+  await prepareJournal(db);
+  return {
+    ...entryStore(db),
+    ...entryLists(db),
+    ...markStore(db),
+    ...settingsStore(db),
+    ...journalCopies(db),
+    ...journalRestore(db),
+  };
+}

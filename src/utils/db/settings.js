@@ -1,0 +1,21 @@
+/** @import { Settings } from '../journal/settings.js' */
+/** @import { Database } from './database.js' */
+import { DEFAULT_SETTINGS } from '../journal/settings.js';
+
+/** @param {Database} db */
+export const settingsStore = (db) => ({
+  /** @type {() => Promise<Settings>} */
+  async readSettings() {
+    const rows = await db.query('SELECT name, value FROM settings');
+    return { ...DEFAULT_SETTINGS, ...Object.fromEntries(rows.map((row) => [row.name, row.value])) };
+  },
+
+  /** @param {Partial<Settings>} changes */
+  saveSettings: (changes) =>
+    db.batch(
+      Object.entries(changes).map((pair) => [
+        'INSERT OR REPLACE INTO settings VALUES (?, ?)',
+        pair,
+      ]),
+    ),
+});

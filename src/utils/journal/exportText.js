@@ -1,0 +1,32 @@
+/** @import { Draft } from './records.js' */
+import capitalize from 'lodash/capitalize.js';
+import { passageName } from '../scripture/passage.js';
+import { formatDate } from './dates.js';
+import { storedFields } from './entry.js';
+import { shownLinks } from './links.js';
+
+/** @param {Draft} draft */
+export function entryAsText(draft) {
+  const entry = storedFields(draft);
+  const details = {
+    Type: capitalize(entry.type),
+    Date: formatDate(entry.sermonDate),
+    Speaker: entry.speaker,
+    Church: entry.church,
+    Tags: entry.tags.join(', '),
+    Passages: shownLinks(draft.links)
+      .map((link) => `${passageName(link)} (${link.translation})`)
+      .join('; '),
+    Prayer: entry.answeredAt
+      ? `Answered ${formatDate(entry.answeredAt)}`
+      : capitalize(entry.prayerStatus ?? ''),
+  };
+  const lines = Object.entries(details).flatMap(([name, value]) =>
+    value ? `${name}: ${value}` : [],
+  );
+  return [entry.title, ...lines, '', entry.body].join('\n');
+}
+
+/** @param {Draft[]} entries */
+export const entriesAsText = (entries) =>
+  entries.map((entry) => `${entryAsText(entry)}\n\n${'-'.repeat(40)}\n\n`).join('');

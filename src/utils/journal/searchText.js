@@ -1,0 +1,67 @@
+// The index, the query and the marks in a row all compare text through `fold`. It leaves SQLite's
+// plain ASCII tokenizer nothing to do but split at spaces and punctuation.
+
+// Built from strings so that Babel does not expand the classes into megabytes of ranges.
+/** @param {string} source */
+const unicode = (source, flags = '') => new RegExp(source, `u${flags}`);
+const FOLDED = unicode("['\\u0080-\\u{10ffff}]", 'g');
+const APOSTROPHE = /['‘’ʼ´′]/;
+// Accents, Hebrew and Arabic vowel points, and invisible joiners and selectors.
+const IGNORED = unicode(
+  '[\\u00ad\\u0300-\\u036f\\u0591-\\u05bd\\u05bf\\u05c1\\u05c2\\u05c7\\u064b-\\u065f\\u200c\\u200d\\u2060\\ufe00-\\ufe0f]',
+  'g',
+);
+// Scripts written without spaces, and emoji: each character is a word, and a word is a phrase.
+const STANDS_ALONE = unicode(
+  '[\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u2600-\\u27bf\\u3041-\\u30fa\\u30fc\\u3400-\\u9fff\\uf900-\\ufaff\\u{1f300}-\\u{1f3fa}\\u{1f400}-\\u{1faff}\\u{20000}-\\u{3ffff}]',
+);
+const NOT_WORD = unicode('[^\\p{L}\\p{N}\\p{M}]', 'g');
+/** @type {Record<string, string>} */
+const PLAIN_LETTERS = { ς: 'σ', ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
+
+/** @type {Map<string, string>} */
+const foldedCharacters = new Map();
+
+/** @param {string} character */
+function foldAnew(character) {
+  if (APOSTROPHE.test(character)) return '';
+  if (/^[\ud800-\udfff]$/.test(character)) return ' ';
+  const bare = character.normalize('NFKD').toLowerCase().replace(IGNORED, '');
+  if (STANDS_ALONE.test(bare)) return ` ${[...bare].join(' ')} `;
+  return PLAIN_LETTERS[bare] ?? bare.replace(NOT_WORD, ' ');
+}
+
+/** @param {string} character */
+function foldCharacter(character) {
+  let folded = foldedCharacters.get(character);
+  if (folded === undefined) foldedCharacters.set(character, (folded = foldAnew(character)));
+  return folded;
+}
+
+/** Lower case, with no accents or apostrophes. @param {string} text */
+export const fold = (text) => text.replace(FOLDED, foldCharacter).toLowerCase();
+
+/** The characters of a word in folded text, for use inside a regular expression's class. */
+export const WORD_CHARACTERS = 'a-z0-9\\u0080-\\uffff';
+const WORD = new RegExp(`[${WORD_CHARACTERS}]+`, 'g');
+
+/** @type {(text: string) => string[]} */
+export const wordsOf = (text) => fold(text).match(WORD) ?? [];
+
+/**
+ * Where a place in `fold(text)` lies in `text`.
+ * @param {string} text
+ * @param {number} offset
+ * @param {'start' | 'end'} edge Which way to round inside a character that folded to several.
+ */
+export function unfoldOffset(text, offset, edge) {
+  let growth = 0;
+  for (const match of text.matchAll(FOLDED)) {
+    const start = match.index + growth;
+    if (start >= offset) break;
+    const { length } = foldCharacter(match[0]);
+    if (start + length > offset) return match.index + (edge === 'end' ? match[0].length : 0);
+    growth += length - match[0].length;
+  }
+  return offset - growth;
+}

@@ -1,0 +1,55 @@
+/** @import { Bookmark, Highlight, HighlightColor } from './records.js' */
+/** @import { Passage } from '../scripture/numbering.js' */
+import { convertVerse } from '../scripture/numbering.js';
+import { isWholeChapters, passageCovers, versesOf } from '../scripture/passage.js';
+
+/** @typedef {{color?: HighlightColor, hasNotes: boolean, isBookmarked: boolean}} VerseMarks */
+
+/**
+ * What each verse of a chapter carries, whichever translation it was marked in.
+ * @param {Passage} chapter
+ * @param {{highlights: Highlight[], bookmarks: Bookmark[], noted: Passage[]}} marks
+ * @returns {Map<number, VerseMarks>}
+ */
+export function marksByVerse(chapter, { highlights, bookmarks, noted }) {
+  const { translation } = chapter;
+  const colors = new Map(
+    highlights.map((each) => [convertVerse(each.verse, each.translation, translation), each.color]),
+  );
+  // A note on a whole chapter is announced once, above it, not on every verse.
+  const notedVerses = noted.filter((passage) => !isWholeChapters(passage));
+  return new Map(
+    versesOf(chapter).map((verse) => [
+      verse,
+      {
+        color: colors.get(verse),
+        hasNotes: notedVerses.some((passage) => passageCovers(passage, translation, verse)),
+        isBookmarked: bookmarks.some(
+          (each) => convertVerse(each.first, each.translation, translation) === verse,
+        ),
+      },
+    ]),
+  );
+}
+
+/**
+ * Neighbouring verses of one colour as single passages, in the Bible's order.
+ * @param {Highlight[]} highlights
+ * @param {Passage['translation']} translation
+ */
+export function highlightRuns(highlights, translation) {
+  const verses = highlights
+    .map(({ color, ...place }) => ({
+      color,
+      verse: convertVerse(place.verse, place.translation, translation),
+    }))
+    .sort((a, b) => a.verse - b.verse);
+  /** @type {(Passage & {color: HighlightColor})[]} */
+  const runs = [];
+  for (const { verse, color } of verses) {
+    const run = runs[runs.length - 1];
+    if (run?.color === color && run.last === verse - 1) run.last = verse;
+    else runs.push({ translation, first: verse, last: verse, color });
+  }
+  return runs;
+}
