@@ -1,0 +1,113 @@
+import { ScrollView, View } from 'react-native';
+import { RADIUS, SPACE } from '../utils/theme/tokens.js';
+import { AppText } from './AppText.js';
+import { IconButton } from './Button.js';
+import { Touchable } from './Touchable.js';
+import { CloseIcon } from './icons.js';
+import { themedStyles } from './theme.js';
+
+/** @param {{label: string, isSelected?: boolean, onPress: () => unknown}} props */
+export function Chip({ label, isSelected, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      isSelected={isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      <AppText variant={isSelected ? 'control' : 'detail'} tone={isSelected ? 'accent' : 'muted'}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** @param {{label: string, onPress?: () => unknown, onRemove: () => unknown}} props */
+export function RemovableChip({ label, onPress, onRemove }) {
+  const styles = useStyles();
+  const text = (
+    <AppText variant="control" tone="accent" style={styles.removableLabel}>
+      {label}
+    </AppText>
+  );
+  return (
+    <View style={styles.removable}>
+      {onPress ? <Touchable onPress={() => onPress()}>{text}</Touchable> : text}
+      <IconButton
+        label={`Remove ${label}`}
+        icon={CloseIcon}
+        size={16}
+        tone="muted"
+        onPress={onRemove}
+      />
+    </View>
+  );
+}
+
+/**
+ * One of a few options.
+ * @template {string} T
+ * @param {{label: string, options: readonly T[], value: T, onChange: (value: T) => unknown, nameOf?: (value: T) => string}} props
+ */
+export function Choice({ label, options, value, onChange, nameOf = String }) {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={label} style={styles.wrapping}>
+      {options.map((option) => (
+        <Chip
+          key={option}
+          label={nameOf(option)}
+          isSelected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Controls that flow onto further lines. @param {{children: import('react').ReactNode}} props */
+export const WrappingRow = ({ children }) => <View style={useStyles().wrapping}>{children}</View>;
+
+/** Controls on one line that scrolls. @param {import('react-native').ScrollViewProps & {ref?: import('react').Ref<ScrollView>}} props */
+export function ScrollingRow(props) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrolling}
+      {...props}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  chip: {
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS.pill,
+    paddingHorizontal: 14,
+    alignItems: 'center',
+    maxWidth: '100%',
+  },
+  selected: { backgroundColor: colors.softAccent, borderColor: colors.accent },
+  removable: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.softAccent,
+    borderRadius: RADIUS.pill,
+    maxWidth: '100%',
+  },
+  removableLabel: { paddingLeft: SPACE.lg, flexShrink: 1 },
+  wrapping: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    maxWidth: '100%',
+  },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  scrolling: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
+}));

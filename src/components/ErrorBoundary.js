@@ -1,0 +1,33 @@
+import { Component } from 'react';
+import { describeFailure } from '../utils/journal/failure.js';
+import { AppText } from './AppText.js';
+import { Button } from './Button.js';
+import { Interruption } from './Interruption.js';
+
+/** @extends {Component<{onRecover: () => void, children: import('react').ReactNode}, {message?: string}>} */
+export class ErrorBoundary extends Component {
+  /** @type {{message?: string}} */
+  state = {};
+
+  /** @param {unknown} error */
+  static getDerivedStateFromError = (error) => ({ message: describeFailure(error).message });
+
+  render() {
+    if (this.state.message === undefined) return this.props.children;
+    const recover = () => {
+      this.props.onRecover();
+      this.setState({ message: undefined });
+    };
+    return (
+      <Interruption title="Something went wrong">
+        <AppText>
+          This screen could not be shown. Any note you were writing is in your Library.
+        </AppText>
+        <AppText variant="caption" tone="muted">
+          {this.state.message}
+        </AppText>
+        <Button kind="primary" label="Back to Home" onPress={recover} />
+      </Interruption>
+    );
+  }
+}

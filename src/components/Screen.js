@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, SPACE } from '../utils/theme/tokens.js';
+import { AppText } from './AppText.js';
+import { Button } from './Button.js';
+import { themedStyles } from './theme.js';
+
+/**
+ * One centred column, clear of the status bar, with its main action at the thumb.
+ * @param {{action?: {label: string, onPress: () => unknown}, children: import('react').ReactNode}} props
+ */
+export function Screen({ action, children }) {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      role="main"
+      style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={styles.column}>
+        {children}
+        {action && (
+          <View style={styles.action}>
+            <Button kind="primary" {...action} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** @param {{children: string, eyebrow?: string}} props */
+export function ScreenTitle({ children, eyebrow }) {
+  return (
+    <View style={useStyles().title}>
+      {eyebrow && (
+        <AppText variant="caption" tone="muted">
+          {eyebrow}
+        </AppText>
+      )}
+      <AppText role="heading" aria-level={1} variant="display">
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+/** Stacks its children inside the page's margins. @param {import('react-native').ViewProps} props */
+export const Gutter = ({ style, ...props }) => (
+  <View {...props} style={[useStyles().gutter, style]} />
+);
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+  action: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.md },
+  title: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gutter, paddingBottom: SPACE.md },
+  gutter: { paddingHorizontal: SPACE.gutter, gap: SPACE.md },
+}));

@@ -1,0 +1,97 @@
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, RADIUS, SPACE } from '../utils/theme/tokens.js';
+import { AppText } from './AppText.js';
+import { IconButton } from './Button.js';
+import { CloseIcon } from './icons.js';
+import { AboveKeyboard } from './keyboard';
+import { themedStyles } from './theme.js';
+
+/**
+ * A modal panel at the bottom of the screen. Render it only while it is open.
+ * @param {{title: string, onClose: () => void, isTall?: boolean, children: import('react').ReactNode}} props
+ */
+export function Sheet({ title, onClose, isTall, children }) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      // A browser's modal takes no keys until its animation has ended.
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <AboveKeyboard style={[styles.scrim, { paddingTop: top + SPACE.xl }]}>
+        <View style={[styles.sheet, isTall && styles.tall, { paddingBottom: bottom }]}>
+          <PanelHeader title={title} onClose={onClose} />
+          {children}
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+      </AboveKeyboard>
+    </Modal>
+  );
+}
+
+/** @param {{title: string, onClose: () => void}} props */
+export function PanelHeader({ title, onClose }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" aria-level={2} variant="strong" style={styles.title}>
+        {title}
+      </AppText>
+      <IconButton label="Close" icon={CloseIcon} tone="muted" onPress={onClose} />
+    </View>
+  );
+}
+
+/** @param {{children: import('react').ReactNode}} props */
+export const SheetBody = ({ children }) => (
+  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().body}>
+    {children}
+  </ScrollView>
+);
+
+/** The surface of a sheet, for panels that sit beside the page rather than over it. @param {import('react-native').ViewProps} props */
+export const Panel = ({ style, ...props }) => (
+  <View {...props} style={[useStyles().panel, style]} />
+);
+
+const useStyles = themedStyles(({ colors }) => {
+  const panel = {
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  };
+  return {
+    panel,
+    scrim: {
+      flex: 1,
+      justifyContent: 'flex-end',
+      alignItems: 'center',
+      backgroundColor: colors.scrim,
+    },
+    outside: StyleSheet.absoluteFill,
+    sheet: { ...panel, width: '100%', maxWidth: COLUMN_WIDTH, flexShrink: 1, zIndex: 1 },
+    tall: { flex: 1 },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: SPACE.gutter,
+      paddingRight: SPACE.sm,
+      paddingTop: SPACE.xs,
+    },
+    title: { flex: 1 },
+    body: {
+      paddingHorizontal: SPACE.gutter,
+      paddingTop: SPACE.xs,
+      paddingBottom: SPACE.gutter,
+      gap: SPACE.lg,
+    },
+  };
+});

@@ -1,0 +1,43 @@
+/** @import { Failure } from '../utils/journal/failure.js' */
+/** @import { EntryFilter } from '../utils/journal/records.js' */
+import { useEffect, useMemo } from 'react';
+import { entriesApi } from '../redux/entriesApi.js';
+import { useToday } from './useToday.js';
+
+/**
+ * A list that grows a page at a time. It keeps its rows while a new filter loads, so nothing blinks.
+ * @param {EntryFilter} filter
+ */
+export function useEntryList(filter) {
+  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } =
+    entriesApi.useEntryPagesInfiniteQuery(filter);
+  return {
+    entries: useMemo(() => data?.pages.flatMap((page) => page.entries), [data]),
+    /** The filter that these entries answer. */
+    filter: data?.pages[0]?.filter,
+    failure: /** @type {Failure | undefined} */ (error),
+    retry: refetch,
+    loadMore: () => hasNextPage && !isFetching && fetchNextPage(),
+  };
+}
+
+export function useRecentEntries() {
+  const { data, error, refetch } = entriesApi.useRecentEntriesQuery(undefined);
+  return { entries: data, failure: /** @type {Failure | undefined} */ (error), retry: refetch };
+}
+
+/** @param {'tag' | 'speaker' | 'church'} field */
+export const useLabels = (field) => entriesApi.useLabelsQuery(field).data ?? [];
+
+export const useSetDeleted = () => entriesApi.useSetDeletedMutation()[0];
+
+export const useSetAnswered = () => entriesApi.useSetAnsweredMutation()[0];
+
+/** Purges what has expired, at the start and on each new day. */
+export function useDailyPurge() {
+  const today = useToday();
+  const [purge] = entriesApi.usePurgeMutation();
+  useEffect(() => {
+    purge(undefined);
+  }, [purge, today]);
+}

@@ -1,0 +1,68 @@
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  BibleIcon,
+  HomeIcon,
+  LibraryIcon,
+  PrayersIcon,
+  SettingsIcon,
+} from '../components/icons.js';
+import { useTheme } from '../components/theme.js';
+import { HomeScreen } from '../screens/Home/HomeScreen.js';
+import { LibraryScreen } from '../screens/Library/LibraryScreen.js';
+import { PrayerListScreen } from '../screens/PrayerList/PrayerListScreen.js';
+import { BibleTabScreen } from '../screens/BibleReader/BibleReaderScreen.js';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen.js';
+
+const Tab = createBottomTabNavigator();
+const BAR_HEIGHT = 58;
+
+/** @param {import('../components/icons.js').Icon} Glyph */
+const iconOf =
+  (Glyph) =>
+  (/** @type {{color: string, focused: boolean}} */ { color, focused }) => (
+    <Glyph aria-hidden size={23} color={color} strokeWidth={focused ? 2.3 : 1.7} />
+  );
+
+/** @type {[string, import('react').ComponentType<any>, ReturnType<typeof iconOf>][]} */
+const TABS = [
+  ['Home', HomeScreen, iconOf(HomeIcon)],
+  ['Bible', BibleTabScreen, iconOf(BibleIcon)],
+  ['Library', LibraryScreen, iconOf(LibraryIcon)],
+  ['Prayers', PrayerListScreen, iconOf(PrayersIcon)],
+  ['Settings', SettingsScreen, iconOf(SettingsIcon)],
+];
+
+/** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
+const tabBar = (props) => (
+  <View role="navigation">
+    <BottomTabBar {...props} />
+  </View>
+);
+
+export function Tabs() {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      tabBar={tabBar}
+      detachInactiveScreens
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        // Five labels share the width of a small phone, so they keep one size.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      }}
+    >
+      {TABS.map(([name, component, tabBarIcon]) => (
+        <Tab.Screen key={name} name={name} component={component} options={{ tabBarIcon }} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ label: { fontSize: 12, lineHeight: 16, fontWeight: '600' } });

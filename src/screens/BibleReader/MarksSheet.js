@@ -1,0 +1,116 @@
+/** @import { Bookmark, HighlightColor } from '../../utils/journal/records.js' */
+/** @import { Passage, Translation } from '../../utils/scripture/numbering.js' */
+import capitalize from 'lodash/capitalize.js';
+import { SectionList, StyleSheet, Text } from 'react-native';
+import { AppText, SectionHeading } from '../../components/AppText.js';
+import { IconButton } from '../../components/Button.js';
+import { Row } from '../../components/EntryRow.js';
+import { FailureMessage, Message } from '../../components/Message.js';
+import { Gutter } from '../../components/Screen.js';
+import { Sheet } from '../../components/Sheet.js';
+import { CloseIcon } from '../../components/icons.js';
+import { useTheme } from '../../components/theme.js';
+import { useAllMarks, useMarkActions, usePassageText } from '../../hooks/useBible.js';
+import { highlightRuns } from '../../utils/journal/verseMarks.js';
+import { plainText } from '../../utils/scripture/bibleLines.js';
+import {
+  inTranslation,
+  passageName,
+  versePassage,
+  versesOf,
+} from '../../utils/scripture/passage.js';
+import { SPACE } from '../../utils/theme/tokens.js';
+
+/** @typedef {{id: string, passage: Passage, remark: string, color?: HighlightColor, remove: () => unknown}} Mark */
+
+/** @param {{mark: Mark, onOpen: (passage: Passage) => void}} props */
+function MarkRow({ mark: { passage, remark, color, remove }, onOpen }) {
+  const { colors } = useTheme();
+  const { text } = usePassageText(versePassage(passage.translation, passage.first));
+  const name = passageName(passage);
+  return (
+    <Row
+      onPress={() => onOpen(passage)}
+      action={
+        <IconButton
+          label={`Remove ${color ? 'highlight' : 'bookmark'} on ${name}`}
+          icon={CloseIcon}
+          size={18}
+          tone="muted"
+          onPress={remove}
+        />
+      }
+    >
+      <AppText variant="strong">{name}</AppText>
+      {remark !== '' && (
+        <AppText variant="caption" tone="muted">
+          {remark}
+        </AppText>
+      )}
+      <AppText variant="quote" numberOfLines={2}>
+        <Text style={color && { backgroundColor: colors[color] }}>
+          {text && plainText(text.lines)}
+        </Text>
+      </AppText>
+    </Row>
+  );
+}
+
+/** @param {{section: {title: string}}} props */
+const heading = ({ section }) => (
+  <Gutter style={styles.heading}>
+    <SectionHeading>{section.title}</SectionHeading>
+  </Gutter>
+);
+
+/** @param {{translation: Translation, onOpen: (passage: Passage) => void, onClose: () => void}} props */
+export function MarksSheet({ translation, onOpen, onClose }) {
+  const { marks, failure, retry } = useAllMarks();
+  const { setHighlight, removeBookmark } = useMarkActions();
+
+  /** @type {Mark[]} */
+  const bookmarks = (marks?.bookmarks ?? []).map((/** @type {Bookmark} */ bookmark) => ({
+    id: bookmark.id,
+    passage: inTranslation(bookmark, translation),
+    remark: bookmark.label,
+    remove: () => removeBookmark(bookmark.id),
+  }));
+  /** @type {Mark[]} */
+  const highlights = highlightRuns(marks?.highlights ?? [], translation).map(
+    ({ color, ...run }) => ({
+      id: String(run.first),
+      passage: inTranslation(run, translation),
+      remark: capitalize(color),
+      color,
+      remove: () => setHighlight({ translation, verses: versesOf(run), color: null }),
+    }),
+  );
+  const sections = [
+    { title: 'Bookmarks', data: bookmarks },
+    { title: 'Highlights', data: highlights },
+  ];
+
+  return (
+    <Sheet isTall title="Bookmarks and highlights" onClose={onClose}>
+      {failure && <FailureMessage failure={failure} onRetry={retry} />}
+      <SectionList
+        sections={sections.filter(({ data }) => data.length > 0)}
+        keyExtractor={(mark) => mark.id}
+        renderItem={({ item }) => <MarkRow mark={item} onOpen={onOpen} />}
+        renderSectionHeader={heading}
+        stickySectionHeadersEnabled={false}
+        windowSize={5}
+        ListEmptyComponent={
+          marks && (
+            <Message
+              title="Nothing marked yet"
+              detail="Tap a verse to highlight it or to bookmark it."
+            />
+          )
+        }
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingTop: SPACE.lg } });

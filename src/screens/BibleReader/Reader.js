@@ -1,0 +1,160 @@
+/** @import { ReaderParams } from '../../hooks/useAppNavigation.js' */
+/** @import { Place } from '../../hooks/useReadingPosition.js' */
+/** @import { Passage, Translation } from '../../utils/scripture/numbering.js' */
+/** @import { ChapterHandle } from './ChapterView.js' */
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FailureMessage, Message } from '../../components/Message.js';
+import { PassagePicker } from '../../components/PassagePicker.js';
+import { Screen } from '../../components/Screen.js';
+import { useChapter } from '../../hooks/useBible.js';
+import { useSavePlace } from '../../hooks/useReadingPosition.js';
+import { useDefaultTranslation } from '../../hooks/useSettings.js';
+import { convertVerse } from '../../utils/scripture/numbering.js';
+import { chapterPassage, passageCovers, versePassage } from '../../utils/scripture/passage.js';
+import { carryOver, toggleVerse } from '../../utils/scripture/selection.js';
+import { ChapterNotes } from './ChapterNotes.js';
+import { ChapterView } from './ChapterView.js';
+import { MarksSheet } from './MarksSheet.js';
+import { ReaderFooter, ReaderHeader } from './ReaderBars.js';
+import { VerseSheet } from './VerseSheet.js';
+import { paramsAt, paramsFor, readParams } from './readerParams.js';
+
+/** @param {{params: ReaderParams, onChange: (params: ReaderParams) => void, onBack?: () => void, lastPlace?: Place | null}} props */
+export function Reader({ params, onChange, onBack, lastPlace }) {
+  const { bottom } = useSafeAreaInsets();
+  const defaultTranslation = useDefaultTranslation();
+  const savePlace = useSavePlace();
+  const view = useRef(/** @type {ChapterHandle | null} */ (null));
+  const [sheet, setSheet] = useState(/** @type {'picker' | 'marks' | undefined} */ (undefined));
+  const [tapped, setTapped] = useState(/** @type {Passage | undefined} */ (undefined));
+
+  const [firstParams] = useState(params);
+  const place = useMemo(() => {
+    const wanted = readParams(params);
+    // A browser reloads with the chapter in its address, and the verse is remembered.
+    const resumes =
+      wanted &&
+      !wanted.marked &&
+      params === firstParams &&
+      lastPlace?.translation === wanted.chapter.translation &&
+      passageCovers(wanted.chapter, lastPlace.translation, lastPlace.verse);
+    return resumes ? { ...wanted, verse: lastPlace.verse } : wanted;
+  }, [firstParams, lastPlace, params]);
+  const translation = place?.chapter.translation ?? defaultTranslation;
+  const { chapter, failure, retry } = useChapter(place?.chapter);
+  const isOnPage =
+    tapped?.translation === translation &&
+    place &&
+    passageCovers(place.chapter, translation, tapped.first);
+  const selection = isOnPage ? tapped : undefined;
+
+  const onRead = useCallback(
+    (/** @type {number} */ verse) => savePlace({ translation, verse }),
+    [savePlace, translation],
+  );
+  useEffect(() => {
+    if (place) onRead(place.verse);
+  }, [onRead, place]);
+
+  /** @param {ReaderParams} next @param {Passage} [nextSelection] */
+  function go(next, nextSelection) {
+    setSheet(undefined);
+    setTapped(nextSelection);
+    onChange(next);
+  }
+
+  /** @param {Translation} to */
+  function switchTo(to) {
+    if (!place || to === translation) return;
+    const inView = view.current?.verseInView((selection ?? place.marked)?.first) ?? place.verse;
+    const verse = convertVerse(inView, translation, to);
+    go(
+      paramsAt(to, verse, place.marked && carryOver(place.marked, to, verse)),
+      selection && carryOver(selection, to, verse),
+    );
+  }
+
+  const lastDefault = useRef(defaultTranslation);
+  useEffect(() => {
+    if (lastDefault.current !== defaultTranslation) switchTo(defaultTranslation);
+    lastDefault.current = defaultTranslation;
+  });
+
+  const onVersePress = useCallback(
+    (/** @type {number} */ verse) =>
+      setTapped((last) => {
+        const isHere =
+          last && passageCovers(chapterPassage(translation, verse), last.translation, last.first);
+        return toggleVerse(
+          isHere && last.translation === translation ? last : undefined,
+          translation,
+          verse,
+        );
+      }),
+    [translation],
+  );
+  const onOfferKjv = useCallback(
+    (/** @type {number} */ verse) => onChange(paramsFor(versePassage('KJV', verse))),
+    [onChange],
+  );
+
+  return (
+    <Screen>
+      <ReaderHeader
+        chapter={place?.chapter}
+        onBack={onBack}
+        onPick={() => setSheet('picker')}
+        onTranslation={switchTo}
+      />
+      {!place && (
+        <Message
+          title="That passage is not in the Bible"
+          detail="Choose a book and chapter above."
+        />
+      )}
+      {place && failure && <FailureMessage failure={failure} onRetry={retry} />}
+      {place && !failure && (
+        <ChapterView
+          ref={view}
+          chapter={chapter}
+          place={place}
+          selection={selection}
+          header={chapter && <ChapterNotes chapter={chapter} />}
+          onVersePress={onVersePress}
+          onOfferKjv={onOfferKjv}
+          onRead={onRead}
+        />
+      )}
+      {selection && chapter ? (
+        <VerseSheet chapter={chapter} selection={selection} onClose={() => setTapped(undefined)} />
+      ) : (
+        place && (
+          <ReaderFooter
+            chapter={place.chapter}
+            onGo={(verse) => go(paramsAt(translation, verse))}
+            onMarks={() => setSheet('marks')}
+          />
+        )
+      )}
+      {onBack && <View style={{ height: bottom }} />}
+      {sheet === 'picker' && (
+        <PassagePicker
+          title="Go to a passage"
+          verb="Open"
+          translation={translation}
+          onPick={(passage) => go(paramsFor(passage))}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+      {sheet === 'marks' && (
+        <MarksSheet
+          translation={translation}
+          onOpen={(passage) => go(paramsFor(passage))}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,154 @@
+/** @import { VerseMarks } from '../../utils/journal/verseMarks.js' */
+/** @import { BlockKind, Piece } from '../../utils/scripture/bibleLines.js' */
+import isEqual from 'lodash/isEqual.js';
+import { Fragment, memo } from 'react';
+import { Platform, Text } from 'react-native';
+import { themedStyles } from '../../components/theme.js';
+import { isCaption, splitItalics } from '../../utils/scripture/bibleLines.js';
+import { verseParts } from '../../utils/scripture/numbering.js';
+import { SPACE } from '../../utils/theme/tokens.js';
+import { verseControl } from './verseControl';
+
+/**
+ * @typedef {Piece & Partial<VerseMarks> & {closesVerse: boolean, isSelected: boolean, isMarked: boolean, isTabStop: boolean}} ShownPiece
+ * @typedef {object} Props
+ * @property {BlockKind} kind
+ * @property {ShownPiece[]} pieces
+ * @property {number} index
+ * @property {import('react').RefObject<unknown[]>} nodes Where the page finds this block to measure it.
+ * @property {(verse: number) => void} onVersePress
+ * @property {(verse: number) => void} onOfferKjv
+ */
+
+export const TextBlock = memo(
+  /** @param {Props} props */
+  function TextBlock({ kind, pieces, index, nodes, onVersePress, onOfferKjv }) {
+    const styles = useStyles();
+
+    /** @param {string} text */
+    const withItalics = (text) =>
+      splitItalics(text).map((run, position) =>
+        position % 2 === 0 ? (
+          run
+        ) : (
+          <Text key={position} style={styles.italic}>
+            {run}
+          </Text>
+        ),
+      );
+
+    /** @param {ShownPiece} piece */
+    function renderVerse({
+      verse,
+      text,
+      opensVerse,
+      closesVerse,
+      color,
+      hasNotes,
+      isBookmarked,
+      isSelected,
+      isMarked,
+      isTabStop,
+    }) {
+      const number = verseParts(verse).verse;
+      const onPress = () => (text ? onVersePress(verse) : onOfferKjv(verse));
+      return (
+        <>
+          {opensVerse && (
+            <Text
+              style={[styles.number, isMarked && styles.markedNumber]}
+            >{`${number}\u00a0`}</Text>
+          )}
+          {opensVerse && isBookmarked && (
+            <Text role="img" aria-label="Bookmarked" style={styles.marker}>
+              {'⚑\u00a0'}
+            </Text>
+          )}
+          <Text
+            testID={`verse-${number}`}
+            onPress={onPress}
+            {...(opensVerse && verseControl({ isSelected, isTabStop, isLink: !text, onPress }))}
+            style={[
+              !text && styles.absent,
+              isMarked && styles.marked,
+              color && styles[color],
+              isSelected && styles.selected,
+            ]}
+          >
+            {text ? withItalics(text) : 'The WEB has no text for this verse. Read it in the KJV.'}
+          </Text>
+          {closesVerse && hasNotes && (
+            <Text
+              role="img"
+              aria-label={`Verse ${number} has notes`}
+              onPress={onPress}
+              style={styles.marker}
+            >
+              {'\u00a0●'}
+            </Text>
+          )}
+        </>
+      );
+    }
+
+    return (
+      <Text
+        ref={(node) => {
+          nodes.current[index] = node;
+        }}
+        style={[
+          styles.block,
+          styles[kind],
+          kind === 'line' && !pieces[0].opensVerse && styles.indented,
+        ]}
+      >
+        {isCaption(kind)
+          ? withItalics(pieces[0].text)
+          : pieces.map((piece, position) => (
+              <Fragment key={position}>
+                {position > 0 && ' '}
+                {renderVerse(piece)}
+              </Fragment>
+            ))}
+      </Text>
+    );
+  },
+  // A tap changes one verse, so only its block is drawn again.
+  (before, after) =>
+    before.nodes === after.nodes &&
+    before.onVersePress === after.onVersePress &&
+    before.onOfferKjv === after.onOfferKjv &&
+    isEqual(before.pieces, after.pieces),
+);
+
+const useStyles = themedStyles(({ colors, type }) => ({
+  block: { ...type.scripture, color: colors.text },
+  paragraph: { marginTop: SPACE.md },
+  stanza: { marginTop: SPACE.md, paddingLeft: SPACE.sm },
+  line: { paddingLeft: SPACE.sm },
+  indented: { paddingLeft: SPACE.xl },
+  verse: { marginTop: SPACE.sm },
+  title: { ...type.quote, color: colors.muted, fontStyle: 'italic', marginTop: SPACE.md },
+  heading: { ...type.caption, color: colors.muted, letterSpacing: 1.5, marginTop: SPACE.xl },
+  // Only a browser can raise a run of text.
+  number: {
+    fontSize: type.verseNumber.fontSize,
+    color: colors.muted,
+    ...Platform.select({ web: /** @type {{}} */ ({ verticalAlign: 'super', lineHeight: 0 }) }),
+  },
+  markedNumber: { color: colors.accent, fontWeight: '700' },
+  marker: { fontSize: type.verseNumber.fontSize, color: colors.accent },
+  italic: { fontStyle: 'italic' },
+  absent: {
+    fontSize: type.detail.fontSize,
+    fontStyle: 'italic',
+    color: colors.accent,
+    textDecorationLine: 'underline',
+  },
+  marked: { backgroundColor: colors.softAccent },
+  selected: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+  yellow: { backgroundColor: colors.yellow },
+  green: { backgroundColor: colors.green },
+  blue: { backgroundColor: colors.blue },
+  pink: { backgroundColor: colors.pink },
+}));

@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { FailureMessage } from '../../components/Message.js';
+import { Touchable } from '../../components/Touchable.js';
+import { themedStyles } from '../../components/theme.js';
+import { useAppNavigation } from '../../hooks/useAppNavigation.js';
+import { usePassageText } from '../../hooks/useBible.js';
+import { useDefaultTranslation } from '../../hooks/useSettings.js';
+import { dayOfYear } from '../../utils/journal/dates.js';
+import { plainText } from '../../utils/scripture/bibleLines.js';
+import { dailyVerse } from '../../utils/scripture/dailyVerse.js';
+import { passageName } from '../../utils/scripture/passage.js';
+import { RADIUS, SPACE } from '../../utils/theme/tokens.js';
+
+/** @param {{today: string}} props */
+export function DailyVerseCard({ today }) {
+  const styles = useStyles();
+  const { newNote, openPassage } = useAppNavigation();
+  const { text, failure, retry } = usePassageText(
+    dailyVerse(dayOfYear(today), useDefaultTranslation()),
+  );
+  if (failure) return <FailureMessage failure={failure} onRetry={retry} />;
+  if (!text) return null;
+  const { passage, lines } = text;
+  return (
+    <View role="region" aria-label="Verse of the day" style={styles.card}>
+      <Touchable onPress={() => openPassage(passage)}>
+        <AppText variant="scripture">{plainText(lines)}</AppText>
+      </Touchable>
+      <View style={styles.actions}>
+        <Button
+          kind="plain"
+          label={`${passageName(passage)} · ${passage.translation}`}
+          onPress={() => openPassage(passage)}
+        />
+        <Button kind="plain" label="Reflect" onPress={() => newNote('reflection', passage)} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: {
+    marginHorizontal: SPACE.gutter,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.sm,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS.card,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.lg,
+  },
+}));

@@ -1,0 +1,40 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { SectionHeading } from '../../components/AppText.js';
+import { EntryRow } from '../../components/EntryRow.js';
+import { FailureMessage, Message } from '../../components/Message.js';
+import { Gutter, Screen, ScreenTitle } from '../../components/Screen.js';
+import { useAppNavigation } from '../../hooks/useAppNavigation.js';
+import { useRecentEntries } from '../../hooks/useEntries.js';
+import { useToday } from '../../hooks/useToday.js';
+import { formatWeekday } from '../../utils/journal/dates.js';
+import { SPACE } from '../../utils/theme/tokens.js';
+import { DailyVerseCard } from './DailyVerseCard.js';
+
+export function HomeScreen() {
+  const today = useToday();
+  const { entries, failure, retry } = useRecentEntries();
+  const { newNote, openNote } = useAppNavigation();
+  return (
+    <Screen action={{ label: 'New sermon note', onPress: () => newNote('sermon') }}>
+      <ScrollView>
+        <ScreenTitle eyebrow={formatWeekday(today)}>Today</ScreenTitle>
+        <DailyVerseCard today={today} />
+        <Gutter style={styles.recent}>
+          <SectionHeading>Recent</SectionHeading>
+        </Gutter>
+        {failure && <FailureMessage failure={failure} onRetry={retry} />}
+        {entries?.length === 0 && (
+          <Message
+            title="No notes yet"
+            detail="Start one below. Type a reference like Rom 8:28 and the verse appears as you write."
+          />
+        )}
+        {entries?.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} onOpen={openNote} />
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ recent: { paddingTop: SPACE.xl } });

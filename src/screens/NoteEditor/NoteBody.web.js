@@ -1,0 +1,58 @@
+import { memo, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { TextInput } from 'react-native';
+import caretPosition from 'textarea-caret';
+import { useBodyInputProps } from './bodyInput.js';
+
+/** A browser scrolls to the cursor on a keystroke, but not when the field shrinks over it. @param {HTMLTextAreaElement} field */
+function revealCursor(field) {
+  if (document.activeElement !== field || field.scrollHeight <= field.clientHeight) return;
+  const { top, height } =
+    field.selectionEnd === field.value.length
+      ? { top: field.scrollHeight, height: 0 }
+      : caretPosition(field, field.selectionEnd);
+  field.scrollTop = Math.max(field.scrollTop, top + height - field.clientHeight);
+}
+
+// React never holds the text: writing 50,000 characters back on each key would cost a frame.
+export const NoteBody = memo(
+  /** @param {import('./NoteBody.js').BodyProps} props */
+  function NoteBody({ initialText, onChangeText, onCursor, ref }) {
+    const input = useRef(/** @type {any} */ (null));
+    useLayoutEffect(() => {
+      /** @type {HTMLTextAreaElement} */
+      const field = input.current;
+      field.value = initialText;
+      let height = Infinity;
+      const observer = new ResizeObserver(() => {
+        // No height means that another screen is on top.
+        if (field.clientHeight === 0) return;
+        if (field.clientHeight < height) revealCursor(field);
+        height = field.clientHeight;
+      });
+      observer.observe(field);
+      field.focus();
+      return () => observer.disconnect();
+    }, [initialText]);
+    useImperativeHandle(ref, () => ({
+      focus: () => input.current.focus({ preventScroll: true }),
+      insert(at, text) {
+        input.current.focus();
+        input.current.setSelectionRange(at, at);
+        // The only way to insert that the browser's own Undo knows about.
+        document.execCommand('insertText', false, text);
+      },
+    }));
+
+    return (
+      <TextInput
+        ref={input}
+        {...useBodyInputProps()}
+        onChangeText={(text) => {
+          onChangeText(text);
+          onCursor(input.current.selectionEnd);
+        }}
+        onSelectionChange={({ nativeEvent }) => onCursor(nativeEvent.selection.end)}
+      />
+    );
+  },
+);

@@ -1,0 +1,65 @@
+/** @import { Draft } from '../../utils/journal/records.js' */
+import capitalize from 'lodash/capitalize.js';
+import { memo } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { TextInput, View } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { useInputColors } from '../../components/Field.js';
+import { Touchable } from '../../components/Touchable.js';
+import { themedStyles } from '../../components/theme.js';
+import { formatDate } from '../../utils/journal/dates.js';
+import { SPACE, TARGET } from '../../utils/theme/tokens.js';
+
+export const NoteHeading = memo(
+  /** @param {{control: import('react-hook-form').Control<Draft>, onSubmit: () => void, onDetails: () => void}} props */
+  function NoteHeading({ control, onSubmit, onDetails }) {
+    const styles = useStyles();
+    const { field: title } = useController({ control, name: 'title' });
+    const [type, date, speaker, tags] = useWatch({
+      control,
+      name: ['type', 'sermonDate', 'speaker', 'tags'],
+    });
+    const summary = [
+      capitalize(type),
+      formatDate(date),
+      speaker.trim(),
+      ...tags.map((tag) => `#${tag}`),
+    ];
+    return (
+      <View style={styles.heading}>
+        <TextInput
+          aria-label="Title"
+          placeholder="Title"
+          value={title.value}
+          onChangeText={title.onChange}
+          onSubmitEditing={onSubmit}
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          returnKeyType="next"
+          autoComplete="off"
+          {...useInputColors()}
+          style={styles.title}
+        />
+        <Touchable onPress={onDetails} style={styles.summary}>
+          <AppText variant="caption" tone="muted" numberOfLines={1}>
+            {summary.filter(Boolean).join(' · ')}
+          </AppText>
+        </Touchable>
+      </View>
+    );
+  },
+);
+
+const useStyles = themedStyles(({ colors, type }) => ({
+  heading: { paddingHorizontal: SPACE.gutter },
+  title: {
+    ...type.title,
+    lineHeight: undefined,
+    color: colors.text,
+    minHeight: TARGET,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  summary: { justifyContent: 'flex-start' },
+}));

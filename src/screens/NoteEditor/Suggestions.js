@@ -1,0 +1,26 @@
+import { Chip, WrappingRow } from '../../components/Chip.js';
+import { useLabels } from '../../hooks/useEntries.js';
+import { fold } from '../../utils/journal/searchText.js';
+
+const MOST_SHOWN = 4;
+
+/**
+ * Earlier values that contain what has been typed.
+ * @param {{field: 'tag' | 'speaker' | 'church', typed: string, taken: string[], onPick: (value: string) => void}} props
+ */
+export function Suggestions({ field, typed, taken, onPick }) {
+  const wanted = fold(typed.replace('#', '').trim());
+  const skipped = taken.map((value) => value.toLowerCase());
+  const values = useLabels(field)
+    .filter((value) => fold(value).includes(wanted) && !skipped.includes(value.toLowerCase()))
+    .slice(0, MOST_SHOWN);
+  return (
+    values.length > 0 && (
+      <WrappingRow>
+        {values.map((value) => (
+          <Chip key={value} label={value} onPress={() => onPick(value)} />
+        ))}
+      </WrappingRow>
+    )
+  );
+}

@@ -1,0 +1,18 @@
+import { AppText } from '../../components/AppText.js';
+import { Section } from './Section.js';
+
+const PARAGRAPHS = [
+  'Sermon Notes Journal keeps your notes on this device and sends nothing anywhere.',
+  'The King James Version (1769) is in the public domain. In the United Kingdom, printing it is governed by letters patent.',
+  'The World English Bible is in the public domain. “World English Bible” is a trademark of eBible.org, and may name only the unaltered text.',
+];
+
+export const About = () => (
+  <Section title="About">
+    {PARAGRAPHS.map((paragraph) => (
+      <AppText key={paragraph} variant="detail" tone="muted">
+        {paragraph}
+      </AppText>
+    ))}
+  </Section>
+);

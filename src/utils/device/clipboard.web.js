@@ -1,0 +1,2 @@
+/** @param {string} text */
+export const copyText = (text) => navigator.clipboard.writeText(text);

@@ -1,0 +1,62 @@
+import { proxy, wrap } from 'comlink';
+import { JournalError } from '../journal/failure.js';
+import { saveFile } from './files.web.js';
+import { installForOffline } from './offline.web.js';
+
+const LOCK_PATIENCE_MS = 400;
+
+/** @type {import('comlink').Remote<import('./sqliteWorker.web.js').SqliteWorker>} */
+let worker;
+
+/** Held until the tab closes. A reload frees it quickly, and should not look like a second tab. @param {() => void} onBusy */
+function takeJournalLock(onBusy) {
+  const patience = setTimeout(onBusy, LOCK_PATIENCE_MS);
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request('sermon-notes-journal', () => {
+        resolve(clearTimeout(patience));
+        return new Promise(() => {});
+      })
+      .catch(reject);
+  });
+}
+
+/** @type {import('./storage.js').OpenStorage} */
+export const openStorage = async (onStep) => {
+  if (!navigator.locks || !navigator.storage?.getDirectory) {
+    throw new JournalError(
+      'This browser gives the app nowhere to keep a journal. Use a current browser, on localhost or over HTTPS.',
+    );
+  }
+  const thread = new Worker(new URL('./sqliteWorker.web.js', import.meta.url), { type: 'module' });
+  const crashed = new Promise((_, reject) => {
+    thread.onerror = () => reject(new JournalError('Part of the app could not be loaded.'));
+  });
+  worker = wrap(thread);
+  navigator.storage.persist();
+
+  const opened = async () => {
+    await takeJournalLock(() => onStep({ step: 'openElsewhere' }));
+    onStep({ step: 'preparing' });
+    await Promise.all([
+      worker.openJournal(),
+      worker.openBible(
+        proxy((/** @type {number} */ fraction) => onStep({ step: 'preparing', fraction })),
+      ),
+    ]);
+    await installForOffline();
+  };
+  await Promise.race([opened(), crashed]);
+  return {
+    journal: { run: (statements) => worker.run('journal', statements) },
+    bible: { run: (statements) => worker.run('bible', statements) },
+  };
+};
+
+export async function saveJournalFile() {
+  await saveFile({
+    name: 'journal.sqlite',
+    type: 'application/octet-stream',
+    parts: [await worker.journalBytes()],
+  });
+}

@@ -1,0 +1,64 @@
+import { readFileSync } from 'node:fs';
+import { defineConfig, transformWithOxc } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import { BIBLE_PATH } from './scripts/paths.js';
+import { BIBLE_FILE } from './src/utils/db/bibleFile.js';
+import { PALETTES } from './src/utils/theme/tokens.js';
+
+const jsxInJs = {
+  name: 'jsx-in-js',
+  enforce: 'pre',
+  transform: {
+    filter: { id: { include: /\.js$/, exclude: /node_modules/ } },
+    handler: (code, id) =>
+      transformWithOxc(code, id, { lang: 'jsx', jsx: { runtime: 'automatic' } }),
+  },
+};
+
+const appFiles = {
+  name: 'app-files',
+  transformIndexHtml: {
+    order: 'pre',
+    handler: (html) =>
+      html
+        .replaceAll('%LIGHT_PAGE%', PALETTES.light.page)
+        .replaceAll('%DARK_PAGE%', PALETTES.dark.page),
+  },
+  generateBundle() {
+    this.emitFile({ type: 'asset', fileName: BIBLE_FILE, source: readFileSync(BIBLE_PATH) });
+  },
+};
+
+const offline = VitePWA({
+  injectRegister: false,
+  manifest: {
+    name: 'Sermon Notes Journal',
+    short_name: 'Sermon Notes',
+    theme_color: PALETTES.light.page,
+    background_color: PALETTES.light.page,
+    icons: [{ src: '/icon-512.png', sizes: '512x512', type: 'image/png', purpose: 'any maskable' }],
+  },
+  workbox: {
+    globPatterns: ['**/*.{html,js,wasm,svg,png,sqlite}'],
+    maximumFileSizeToCacheInBytes: 20e6,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+  },
+});
+
+export default defineConfig({
+  root: 'web',
+  plugins: [jsxInJs, appFiles, offline],
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions: ['.web.js', '.web.mjs', '.js', '.mjs', '.json'],
+  },
+  worker: { format: 'es' },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 1500,
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
+  },
+});
