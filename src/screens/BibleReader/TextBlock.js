@@ -121,12 +121,16 @@ export const TextBlock = memo(
     isEqual(before.pieces, after.pieces),
 );
 
+/** A line that wraps hangs under its start, where the platform can do that. @param {number} indent */
+const poetry = (indent) =>
+  Platform.OS === 'web' ? { paddingLeft: 36, textIndent: indent - 36 } : { paddingLeft: indent };
+
 const useStyles = themedStyles(({ colors, type }) => ({
   block: { ...type.scripture, color: colors.text },
   paragraph: { marginTop: SPACE.md },
-  stanza: { marginTop: SPACE.md, paddingLeft: SPACE.sm },
-  line: { paddingLeft: SPACE.sm },
-  indented: { paddingLeft: SPACE.xl },
+  stanza: { marginTop: SPACE.md, ...poetry(0) },
+  line: poetry(0),
+  indented: poetry(SPACE.gutter),
   verse: { marginTop: SPACE.sm },
   title: { ...type.quote, color: colors.muted, fontStyle: 'italic', marginTop: SPACE.md },
   heading: { ...type.caption, color: colors.muted, letterSpacing: 1.5, marginTop: SPACE.xl },

@@ -26,10 +26,13 @@ const wordsIn = ({ title, body, speaker, church, tags }) =>
  */
 export function mergeRecord(local, backup) {
   if (!local) return { outcome: 'added', record: backup };
-  const newer = backup.updatedAt > local.updatedAt ? backup : local;
-  const record = { ...newer, deletedAt: backup.deletedAt && local.deletedAt };
+  const isBackupNewer = backup.updatedAt > local.updatedAt;
+  const record = {
+    ...(isBackupNewer ? backup : local),
+    deletedAt: backup.deletedAt && local.deletedAt,
+  };
   if (local.deletedAt && !backup.deletedAt) return { outcome: 'broughtBack', record };
-  return { outcome: newer === backup ? 'updated' : 'unchanged', record };
+  return { outcome: isBackupNewer ? 'updated' : 'unchanged', record };
 }
 
 /**

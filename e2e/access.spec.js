@@ -1,0 +1,129 @@
+import AxeBuilder from '@axe-core/playwright';
+import {
+  SAMPLE_BACKUP,
+  button,
+  expect,
+  field,
+  openTab,
+  press,
+  restore,
+  rows,
+  saved,
+  test,
+  text,
+  verse,
+} from './app.js';
+
+/** Every screen and sheet, each reached from the one before. */
+const TOUR = {
+  settings: async () => {},
+  deleted: (page) => press(page, 'Recently deleted').then(() => rows(page).waitFor()),
+  home: (page) => press(page, 'Close').then(() => openTab(page, 'Home')),
+  prayers: (page) => openTab(page, 'Prayers').then(() => button(page, 'Mark answered').waitFor()),
+  library: (page) => openTab(page, 'Library').then(() => field(page, 'Search').fill('suffer')),
+  editor: (page) =>
+    text(page, 'All things for good')
+      .click()
+      .then(() => button(page, 'Insert text').waitFor()),
+  details: (page) => press(page, 'Details'),
+  picker: (page) => press(page, 'Done', 'Add passage', 'Psalms'),
+  reader: (page) => press(page, 'Close', 'Romans 8:28–30').then(() => verse(page, 28).waitFor()),
+  verse: (page) =>
+    verse(page, 28)
+      .click()
+      .then(() => button(page, 'Copy').waitFor()),
+  marks: (page) =>
+    press(page, 'Close', 'Bookmarks and highlights').then(() =>
+      text(page, 'For hard days').waitFor(),
+    ),
+};
+
+/** Controls that are too small for a thumb, and anything that pokes out of the screen sideways. */
+const layoutFaults = (page) =>
+  page.evaluate(() => {
+    const scrollsSideways = (element) =>
+      element &&
+      (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+    return [...document.querySelectorAll('button, input, textarea, [role=tab], div[dir]')]
+      .filter((element) => element.checkVisibility())
+      .filter((element) => {
+        const { width, height, left, right } = element.getBoundingClientRect();
+        const isSmall = !element.matches('div') && Math.min(width, height) < 44;
+        return isSmall || ((left < -1 || right > innerWidth + 1) && !scrollsSideways(element));
+      })
+      .map((element) => element.ariaLabel ?? element.textContent);
+  });
+
+const SIZES = [
+  { name: '390', width: 390, height: 844, fontSize: '100%' },
+  { name: '320-at-200%', width: 320, height: 640, fontSize: '200%' },
+];
+for (const colorScheme of ['light', 'dark']) {
+  for (const { name, width, height, fontSize } of SIZES) {
+    test(`every screen is accessible: ${colorScheme}, ${name}`, async ({ page }) => {
+      test.slow();
+      await page.clock.install({ time: '2027-01-10T10:00:00' });
+      await page.emulateMedia({ colorScheme });
+      await page.setViewportSize({ width, height });
+      await restore(page, SAMPLE_BACKUP);
+      await page.addStyleTag({ content: `html { font-size: ${fontSize} }` });
+      for (const [screen, reach] of Object.entries(TOUR)) {
+        await reach(page);
+        const { violations } = await new AxeBuilder({ page }).analyze();
+        await page.screenshot({
+          path: `test-results/screens/${colorScheme}-${width}-${screen}.png`,
+        });
+        expect
+          .soft(
+            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+            screen,
+          )
+          .toEqual([]);
+        expect.soft(await layoutFaults(page), screen).toEqual([]);
+      }
+    });
+  }
+}
+
+test('the keyboard alone writes, highlights, prays, searches and changes a setting', async ({
+  page,
+}) => {
+  async function tabTo(target) {
+    await target.waitFor();
+    for (let presses = 0; presses < 40; presses++) {
+      if (await target.evaluate((element) => element === document.activeElement)) return;
+      await page.keyboard.press('Tab');
+      expect(
+        await page.evaluate(() => document.activeElement.closest('[aria-hidden=true]')?.outerHTML),
+      ).toBeUndefined();
+    }
+    throw new Error(`Tab never reached ${target}`);
+  }
+  const activate = (target) => tabTo(target).then(() => page.keyboard.press('Enter'));
+  const tab = (name) => page.getByRole('tab', { name });
+
+  await page.goto('/');
+  await activate(button(page, 'New sermon note'));
+  await page.keyboard.type('By keys, Jn 3:16');
+  await activate(button(page, 'Details'));
+  await activate(button(page, 'Prayer'));
+  await page.keyboard.press('Escape');
+  await saved(page);
+  await activate(button(page, 'John 3:16'));
+  await tabTo(verse(page, 16));
+  await page.keyboard.press('ArrowRight');
+  await page.keyboard.press('Space');
+  await activate(button(page, 'Highlight blue'));
+  await expect(verse(page, 17)).toHaveCSS('background-color', 'rgb(207, 227, 247)');
+  await activate(button(page, 'Back'));
+  await activate(button(page, 'Back'));
+  await activate(tab('Prayers'));
+  await activate(button(page, 'Mark answered'));
+  await activate(tab('Library'));
+  await tabTo(field(page, 'Search'));
+  await page.keyboard.type('keys');
+  await expect(rows(page)).toContainText('Answered');
+  await activate(tab('Settings'));
+  await activate(button(page, 'Dark'));
+  await expect(button(page, 'Dark')).toHaveAttribute('aria-pressed', 'true');
+});

@@ -1,0 +1,82 @@
+import { readFileSync } from 'node:fs';
+import { recordsOf } from '../test/journal.js';
+import {
+  SAMPLE_BACKUP,
+  button,
+  download,
+  expect,
+  openTab,
+  press,
+  restore,
+  rows,
+  test,
+  text,
+  verse,
+  writeNote,
+} from './app.js';
+
+const asFile = (buffer) => ({
+  name: 'backup.json',
+  mimeType: 'application/json',
+  buffer: Buffer.from(buffer),
+});
+
+test('back up, restore into an empty app, back up again: the same records', async ({
+  page,
+  startBrowser,
+}) => {
+  const time = '2027-01-10T12:00:00Z';
+  await page.clock.install({ time });
+  await restore(page, SAMPLE_BACKUP);
+  await writeNote(page, '<b>Jn 1:1</b> "quoted" \\ 🙏', 'Written here');
+  await page.goto('/settings');
+  const first = await download(page, 'Back up');
+  await expect(text(page, 'Last backup: 10 Jan 2027')).toBeVisible();
+
+  const empty = await startBrowser();
+  await empty.clock.install({ time });
+  expect(await restore(empty, asFile(`\ufeff${first}`))).toContain('6 entries added');
+  expect(await restore(empty, asFile(first))).toContain('Nothing to restore');
+  expect(recordsOf(await download(empty, 'Back up'))).toEqual(recordsOf(first));
+
+  const exported = String(await download(empty, 'Export as text'));
+  expect(exported).toContain('Passages: John 1:1 (WEB)\n\n<b>Jn 1:1</b>');
+  expect(exported).not.toContain('Thrown away');
+});
+
+test('a bad file is named and changes nothing', async ({ page }) => {
+  const sample = readFileSync(SAMPLE_BACKUP);
+  expect(await restore(page, asFile(sample.subarray(0, sample.indexOf('🙏') + 2)))).toContain(
+    'cut off',
+  );
+  expect(await restore(page, asFile(Buffer.from(String(sample), 'latin1')))).toContain('UTF-8');
+  await openTab(page, 'Library');
+  await expect(text(page, /Your library is empty/)).toBeVisible();
+  await expect(rows(page)).toHaveCount(0);
+});
+
+test('settings apply at once and last, with the theme in place before any script', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/bible/WEB/John.3');
+  await verse(page, 16).waitFor();
+  await openTab(page, 'Settings');
+  await press(page, 'KJV', 'Dark', 'Largest');
+  await openTab(page, 'Bible');
+  await expect(verse(page, 16)).toContainText('only begotten');
+  await expect(verse(page, 16)).toHaveCSS('font-size', '38px');
+  await page.goto('/');
+  await expect(button(page, /· KJV$/)).toBeVisible();
+
+  await context.route('**/index.html?bare', async (route) =>
+    route.fulfill({
+      contentType: 'text/html',
+      body: readFileSync('dist/index.html', 'utf8').replace(/<script type="module".*/, ''),
+    }),
+  );
+  await page.evaluate(async () => (await navigator.serviceWorker.ready).unregister());
+  await page.goto('/index.html?bare');
+  await expect(page.locator('#root')).toBeEmpty();
+  await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(20, 18, 15)');
+});

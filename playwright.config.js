@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/chromium.js';
+
+const PORT = 4317;
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90000,
+  expect: { timeout: 10000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 15000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: { command: `node bin/sermon-notes-journal.js --port ${PORT}`, port: PORT },
+});

@@ -1,0 +1,69 @@
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import Sqlite from 'better-sqlite3';
+import { recordsOf, testJournal } from '../../../test/journal.js';
+import { describeFailure } from '../journal/failure.js';
+import { createDatabase } from './database.js';
+import { betterSqliteDriver } from './drivers/betterSqlite.js';
+import { MIGRATIONS, prepareJournal } from './migrations.js';
+
+const RELEASED = fs.readFileSync('test/fixtures/journal-v1.sqlite');
+const folder = fs.mkdtempSync(`${tmpdir()}/journal-`);
+afterAll(() => fs.rmSync(folder, { recursive: true }));
+
+let files = 0;
+const fileOf = (bytes) => {
+  const path = `${folder}/${files++}.sqlite`;
+  fs.writeFileSync(path, bytes);
+  return path;
+};
+const altered = (sql) => {
+  const sqlite = new Sqlite(RELEASED);
+  return sqlite.exec(sql).serialize();
+};
+
+test('a version-1 journal opens whole', async () => {
+  const journal = await testJournal(fileOf(RELEASED));
+  expect(recordsOf(await journal.backupText())).toEqual(
+    recordsOf(fs.readFileSync('test/fixtures/backup-v1.json', 'utf8')),
+  );
+  expect(await journal.titles({ query: 'cafe 世人' })).toEqual(['Be still']);
+  expect(await journal.titles({ query: 'Rom 8:29', tag: 'hope' })).toEqual(['All things for good']);
+  expect((await journal.readSettings()).textSize).toBe('large');
+});
+
+test.each([
+  ['newer', 'from a newer version', () => altered('PRAGMA user_version = 99')],
+  [
+    'damaged',
+    'of another app',
+    () => new Sqlite(':memory:').exec('CREATE TABLE t (n)').serialize(),
+  ],
+  ['damaged', 'with a broken header', () => Buffer.from(RELEASED).fill(7, 0, 100)],
+  ['damaged', 'that is cut off', () => RELEASED.subarray(0, 20000)],
+  ['damaged', 'with a broken page', () => Buffer.from(RELEASED).fill(7, 4096, 8192)],
+])('%s: a file %s is refused and left as it is', async (kind, _, make) => {
+  const bytes = make();
+  const path = fileOf(bytes);
+  expect(await testJournal(path).catch(describeFailure)).toMatchObject({ kind });
+  expect(fs.readFileSync(path).equals(bytes)).toBe(true);
+});
+
+test('damage found later stops all writing', async () => {
+  const sqlite = new Sqlite(fileOf(Buffer.from(RELEASED).fill(7, 4096, 8192)));
+  const db = createDatabase(betterSqliteDriver(sqlite));
+  expect(await db.query('SELECT body FROM entries').catch(describeFailure)).toMatchObject({
+    kind: 'damaged',
+  });
+  await expect(db.batch([['DELETE FROM settings']])).rejects.toMatchObject({ kind: 'damaged' });
+});
+
+test('a migration that fails leaves the version before it', async () => {
+  const sqlite = new Sqlite(RELEASED);
+  const db = createDatabase(betterSqliteDriver(sqlite));
+  await expect(
+    prepareJournal(db, [...MIGRATIONS, ['DROP TABLE bookmarks', 'NOT SQL']]),
+  ).rejects.toMatchObject({ code: 'SQLITE_ERROR' });
+  expect(sqlite.pragma('user_version', { simple: true })).toBe(MIGRATIONS.length);
+  expect(sqlite.prepare('SELECT count(*) FROM bookmarks').pluck().get()).toBe(1);
+});

@@ -1,0 +1,79 @@
+// One contract for the three drivers. Node runs it, because Jest cannot load sqlite-wasm.
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import sqlite3InitModule from '@sqlite.org/sqlite-wasm';
+import Sqlite from 'better-sqlite3';
+import { createDatabase } from '../src/utils/db/database.js';
+import { betterSqliteDriver } from '../src/utils/db/drivers/betterSqlite.js';
+import { opSqliteDriver } from '../src/utils/db/drivers/opSqlite.js';
+import { wasmSqliteDriver } from '../src/utils/db/drivers/wasmSqlite.js';
+import { openJournal } from '../src/utils/db/journal.js';
+import { blankDraft } from '../src/utils/journal/entry.js';
+import { opSqliteStandIn } from './opSqliteStandIn.js';
+
+const wasm = await sqlite3InitModule();
+wasm.config.warn = () => {};
+const DRIVERS = {
+  'better-sqlite3': () => betterSqliteDriver(new Sqlite(':memory:')),
+  'sqlite-wasm': () => wasmSqliteDriver(new wasm.oo1.DB()),
+  'op-sqlite (stand-in)': () => opSqliteDriver(opSqliteStandIn(':memory:')),
+};
+
+for (const [name, driver] of Object.entries(DRIVERS)) {
+  const withTable = async () => {
+    const db = createDatabase(driver());
+    await db.batch([['CREATE TABLE t (n INTEGER UNIQUE)']]);
+    return {
+      db,
+      stored: async () => (await db.query('SELECT n FROM t ORDER BY n')).map((row) => row.n),
+    };
+  };
+  const insert = (n) => ['INSERT INTO t VALUES (?)', [n]];
+
+  describe(name, () => {
+    it('gives back the values it was given', async () => {
+      const db = createDatabase(driver());
+      for (const value of [null, 66022021, '', '"; DROP TABLE t; --', '神 🙏 é\r\n', 'a\0b']) {
+        assert.equal((await db.query('SELECT ? AS value', [value]))[0].value, value);
+      }
+      assert.equal((await db.query('SELECT typeof(?) AS type', [66022021]))[0].type, 'integer');
+    });
+
+    it('undoes all of a batch that fails, and can run its statements again', async () => {
+      const { db, stored } = await withTable();
+      await assert.rejects(db.batch([insert(1), insert(2), insert(1)]), /UNIQUE/);
+      await db.batch([insert(3)]);
+      assert.deepEqual(await stored(), [3]);
+    });
+
+    it('keeps other callers out of a transaction', async () => {
+      const { db, stored } = await withTable();
+      const failing = db.transaction(async (connection) => {
+        await connection.query(...insert(1));
+        await new Promise((resolve) => setTimeout(resolve));
+        throw new Error('changed my mind');
+      });
+      const other = db.batch([insert(2)]);
+      await assert.rejects(failing, /changed my mind/);
+      await other;
+      assert.deepEqual(await stored(), [2]);
+    });
+
+    it('runs the journal, with full-text search and foreign keys', async () => {
+      const raw = driver();
+      const journal = await openJournal(raw);
+      await journal.saveDraft({
+        ...blankDraft('study'),
+        title: 'Grace',
+        body: 'God’s timing',
+        tags: ['hope'],
+      });
+      const rows = await journal.listEntries({ query: 'gods tim', tag: 'Hope' }, 50);
+      assert.deepEqual(
+        rows.map((row) => row.title),
+        ['Grace'],
+      );
+      assert.equal((await raw.run([['PRAGMA foreign_keys']]))[0][0].foreign_keys, 1);
+    });
+  });
+}
