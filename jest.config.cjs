@@ -11,7 +11,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'logic',
-      testMatch: ['<rootDir>/src/{utils,redux}/**/*.test.js', '<rootDir>/scripts/**/*.test.js'],
+      testMatch: ['<rootDir>/src/{utils,screens}/**/*.test.js', '<rootDir>/scripts/**/*.test.js'],
     },
     {
       ...shared,

@@ -45,7 +45,7 @@ const layoutFaults = (page) =>
       element &&
       (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
     return [...document.querySelectorAll('button, input, textarea, [role=tab], div[dir]')]
-      .filter((element) => element.checkVisibility())
+      .filter((element) => element.checkVisibility({ visibilityProperty: true }))
       .filter((element) => {
         const { width, height, left, right } = element.getBoundingClientRect();
         const isSmall = !element.matches('div') && Math.min(width, height) < 44;

@@ -70,7 +70,7 @@ for (const [way, link] of Object.entries({
     await press(page, 'Romans 8:28');
     await expect(page).toHaveURL('/bible/WEB/Rom.8.28');
     await expect(verse(page, 28)).toBeInViewport({ ratio: 1 });
-    await expect(verse(page, 28)).toHaveCSS('background-color', 'rgb(231, 238, 247)');
+    await expect(verse(page, 28)).toHaveCSS('background-color', 'rgb(230, 223, 211)');
   });
 }
 

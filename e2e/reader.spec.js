@@ -48,6 +48,8 @@ test('the toggle keeps the verse in view, and the place is remembered', async ({
   await press(page, 'KJV');
   await expect(verse(page, 105)).toContainText('lamp unto my feet');
   await expect(verse(page, 106)).toBeInViewport();
+  // The place is stored a moment after scrolling stops, with nothing on screen to wait for.
+  await page.waitForTimeout(1000);
   await page.goto('/');
   await openTab(page, 'Bible');
   await expect(verse(page, 106)).toBeInViewport();
@@ -131,10 +133,12 @@ test('a chapter shows what was written on it, and a note is never open twice', a
   await expect(button(page, 'Romans 8:1')).toBeVisible();
   await page.keyboard.type('No condemnation');
   await saved(page);
-  await press(page, 'Back', '2 notes on Romans 8', 'Close');
+  await press(page, 'Back', 'Close', '2 notes on Romans 8');
+  await expect(rows(page)).toHaveCount(2);
+  await press(page, 'Close');
   await verse(page, 28).click();
   await rows(page).filter({ hasText: 'All things' }).click();
-  await expect(page.locator('textarea')).toHaveCount(1);
+  await expect(page.locator('[aria-label=Note]')).toHaveCount(1);
   await press(page, 'Back');
   await expect(button(page, 'New sermon note')).toBeVisible();
 });

@@ -1,8 +1,7 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { appendFileSync, cpSync, readFileSync, symlinkSync } from 'node:fs';
 import { resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { serve } from '../scripts/serve.js';
 import {
   SAMPLE_BACKUP,
   button,
@@ -103,9 +102,8 @@ test('an update waits, and never reloads a note', async ({ page }, testInfo) => 
   for (const path of ['bin', 'dist', 'package.json'])
     cpSync(path, `${copy}/${path}`, { recursive: true });
   symlinkSync(resolve('node_modules'), `${copy}/node_modules`, 'junction');
-  const server = spawn(process.execPath, [`${copy}/bin/sermon-notes-journal.js`, '--port', '0']);
+  const { address, stop } = await serve(`${copy}/bin/sermon-notes-journal.js`);
   try {
-    const [address] = /http\S+/.exec(await once(server.stdout, 'data'));
     await page.goto(`${address}note/new`);
     const note = await field(page, 'Note').elementHandle();
     await note.fill('x'.repeat(50001));
@@ -116,7 +114,7 @@ test('an update waits, and never reloads a note', async ({ page }, testInfo) => 
       .toBe('installed');
     expect(await note.inputValue()).toHaveLength(50001);
   } finally {
-    server.kill();
+    stop();
   }
 });
 

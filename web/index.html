@@ -35,6 +35,12 @@
       #root {
         display: flex;
       }
+      /* A screen under another leaves the tab order but keeps its size, and so its scroll position. */
+      #root div[aria-hidden='true'] {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

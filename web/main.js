@@ -1,9 +1,5 @@
 import { createRoot } from 'react-dom/client';
-import { enableScreens } from 'react-native-screens';
 import App from '../App.js';
-
-// Takes screens that are not showing out of the page, and so out of the tab order.
-enableScreens();
 
 const root = /** @type {HTMLElement} */ (document.getElementById('root'));
 

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { TARGET } from '../utils/theme/tokens.js';
 
 /**
@@ -10,9 +10,7 @@ import { TARGET } from '../utils/theme/tokens.js';
 export const Touchable = ({ style, isSelected, disabled, ...props }) => (
   <Pressable
     role="button"
-    // A browser reads the first, a phone the second.
-    aria-pressed={isSelected}
-    accessibilityState={{ selected: isSelected }}
+    {...{ [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: isSelected }}
     disabled={disabled}
     {...props}
     style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.faded]}

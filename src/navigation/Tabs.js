@@ -47,7 +47,6 @@ export function Tabs() {
   return (
     <Tab.Navigator
       tabBar={tabBar}
-      detachInactiveScreens
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,

@@ -2,13 +2,13 @@
 /** @import { Passage } from '../../utils/scripture/numbering.js' */
 /** @import { Measurable } from './verseGeometry.js' */
 import debounce from 'lodash/debounce.js';
-import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef } from 'react';
+import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { toBlocks } from '../../utils/scripture/bibleLines.js';
 import { passageCovers } from '../../utils/scripture/passage.js';
 import { SPACE } from '../../utils/theme/tokens.js';
 import { TextBlock } from './TextBlock.js';
-import { measureVerses } from './verseGeometry.js';
+import { measureVerses } from './verseGeometry';
 
 /**
  * @typedef {{verseInView: (preferred?: number) => number | undefined}} ChapterHandle
@@ -22,8 +22,8 @@ import { measureVerses } from './verseGeometry.js';
  * @property {import('react').Ref<ChapterHandle>} ref
  */
 
-// Room above a verse that is scrolled to, which also absorbs the error in its place.
-const HEADROOM = 56;
+// Room above a verse that is scrolled to.
+const HEADROOM = 48;
 const SETTLED_MS = 250;
 
 /** @param {Props & {chapter: Chapter}} props */
@@ -32,17 +32,13 @@ function Page({ chapter, place, selection, header, onVersePress, onOfferKjv, onR
   const blocks = useMemo(() => toBlocks(chapter.lines), [chapter.lines]);
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const page = useRef(/** @type {View | null} */ (null));
-  const nodes = useRef(/** @type {(Measurable | null)[]} */ ([]));
+  const [drawn] = useState(() => blocks.map(() => ({})));
   const frame = useRef({ offset: 0, height: 0, isPlaced: false });
   // The last chapter stays on screen for the moment that the next takes to load.
   const isCurrent = place.chapter.first === first && place.chapter.translation === translation;
 
   const measure = () =>
-    measureVerses(
-      blocks,
-      nodes.current,
-      /** @type {Measurable} */ (/** @type {unknown} */ (page.current)),
-    );
+    measureVerses(blocks, drawn, /** @type {Measurable} */ (/** @type {unknown} */ (page.current)));
   /** @param {number} y */
   const scrollTo = (y) => {
     frame.current.offset = Math.max(0, y);
@@ -55,7 +51,6 @@ function Page({ chapter, place, selection, header, onVersePress, onOfferKjv, onR
   /** @type {ChapterHandle['verseInView']} */
   const verseInView = (preferred) => {
     const { offset, height } = frame.current;
-    // A tab that is off screen has no size to measure.
     if (!isCurrent || height === 0) return undefined;
     const tops = measure();
     const preferredTop = tops.get(preferred ?? 0) ?? -1;
@@ -84,7 +79,7 @@ function Page({ chapter, place, selection, header, onVersePress, onOfferKjv, onR
 
   /** The verse sheet takes room from the page, and must not cover the verse that opened it. @param {number} height */
   function onResize(height) {
-    const hasShrunk = height > 0 && height < frame.current.height;
+    const hasShrunk = height < frame.current.height;
     frame.current.height = height;
     if (!hasShrunk || !selection) return;
     const tops = measure();
@@ -120,8 +115,7 @@ function Page({ chapter, place, selection, header, onVersePress, onOfferKjv, onR
         {blocks.map(({ kind, pieces }, index) => (
           <TextBlock
             key={index}
-            index={index}
-            nodes={nodes}
+            drawn={drawn[index]}
             kind={kind}
             pieces={pieces.map((piece, position) => ({
               ...piece,

@@ -14,15 +14,14 @@ import { verseControl } from './verseControl';
  * @typedef {object} Props
  * @property {BlockKind} kind
  * @property {ShownPiece[]} pieces
- * @property {number} index
- * @property {import('react').RefObject<unknown[]>} nodes Where the page finds this block to measure it.
+ * @property {import('./verseGeometry.js').DrawnBlock} drawn Filled in here, for the page to measure.
  * @property {(verse: number) => void} onVersePress
  * @property {(verse: number) => void} onOfferKjv
  */
 
 export const TextBlock = memo(
   /** @param {Props} props */
-  function TextBlock({ kind, pieces, index, nodes, onVersePress, onOfferKjv }) {
+  function TextBlock({ kind, pieces, drawn, onVersePress, onOfferKjv }) {
     const styles = useStyles();
 
     /** @param {string} text */
@@ -94,8 +93,11 @@ export const TextBlock = memo(
     return (
       <Text
         ref={(node) => {
-          nodes.current[index] = node;
+          drawn.node = /** @type {any} */ (node);
         }}
+        onTextLayout={
+          pieces.length > 1 ? ({ nativeEvent }) => (drawn.lines = nativeEvent.lines) : undefined
+        }
         style={[
           styles.block,
           styles[kind],
@@ -115,7 +117,7 @@ export const TextBlock = memo(
   },
   // A tap changes one verse, so only its block is drawn again.
   (before, after) =>
-    before.nodes === after.nodes &&
+    before.drawn === after.drawn &&
     before.onVersePress === after.onVersePress &&
     before.onOfferKjv === after.onOfferKjv &&
     isEqual(before.pieces, after.pieces),
@@ -149,7 +151,8 @@ const useStyles = themedStyles(({ colors, type }) => ({
     color: colors.accent,
     textDecorationLine: 'underline',
   },
-  marked: { backgroundColor: colors.softAccent },
+  // Neutral, so that it is never taken for a highlight.
+  marked: { backgroundColor: colors.line },
   selected: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
   yellow: { backgroundColor: colors.yellow },
   green: { backgroundColor: colors.green },

@@ -1,27 +1,28 @@
 /** @import { Block } from '../../utils/scripture/bibleLines.js' */
+import { verseParts } from '../../utils/scripture/numbering.js';
 
-/** @typedef {{getBoundingClientRect: () => {top: number, height: number}}} Measurable */
+/**
+ * @typedef {{getBoundingClientRect: () => {top: number}}} Measurable
+ * @typedef {{node?: Measurable | null, lines?: {text: string, y: number}[]}} DrawnBlock
+ */
 
 /**
  * How far down the page each verse starts. A phone cannot measure a run of text inside a
- * paragraph, so its place is worked out from the text before it, which is right to about a line.
+ * paragraph, but it reports the paragraph's lines, and one of them holds the verse's number.
  * @param {Block[]} blocks
- * @param {(Measurable | null)[]} nodes One for each block.
+ * @param {DrawnBlock[]} drawn One for each block.
  * @param {Measurable} page
  * @returns {Map<number, number>}
  */
-export function measureVerses(blocks, nodes, page) {
+export function measureVerses(blocks, drawn, page) {
   const pageTop = page.getBoundingClientRect().top;
   const tops = new Map();
   blocks.forEach(({ pieces }, index) => {
-    const box =
-      pieces.some(({ verse }) => !tops.has(verse)) && nodes[index]?.getBoundingClientRect();
-    if (!box) return;
-    const length = pieces.reduce((sum, piece) => sum + piece.text.length + 3, 0);
-    let before = 0;
-    for (const { verse, text } of pieces) {
-      if (!tops.has(verse)) tops.set(verse, box.top - pageTop + (box.height * before) / length);
-      before += text.length + 3;
+    const { node, lines } = drawn[index];
+    for (const { verse } of pieces.filter((piece) => piece.opensVerse)) {
+      const number = new RegExp(`(?:^|\\D)${verseParts(verse).verse}\u00a0`);
+      const line = lines?.find(({ text }) => number.test(text));
+      tops.set(verse, (node?.getBoundingClientRect().top ?? 0) - pageTop + (line?.y ?? 0));
     }
   });
   return tops;

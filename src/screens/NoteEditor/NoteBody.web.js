@@ -24,8 +24,6 @@ export const NoteBody = memo(
       field.value = initialText;
       let height = Infinity;
       const observer = new ResizeObserver(() => {
-        // No height means that another screen is on top.
-        if (field.clientHeight === 0) return;
         if (field.clientHeight < height) revealCursor(field);
         height = field.clientHeight;
       });

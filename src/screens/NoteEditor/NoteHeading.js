@@ -2,7 +2,7 @@
 import capitalize from 'lodash/capitalize.js';
 import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { useInputColors } from '../../components/Field.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -31,10 +31,10 @@ export const NoteHeading = memo(
           aria-label="Title"
           placeholder="Title"
           value={title.value}
-          onChangeText={title.onChange}
+          multiline
+          onChangeText={(text) => title.onChange(text.replace(/[\r\n]+/g, ' '))}
           onSubmitEditing={onSubmit}
           submitBehavior="submit"
-          blurOnSubmit={false}
           returnKeyType="next"
           autoComplete="off"
           {...useInputColors()}
@@ -60,6 +60,9 @@ const useStyles = themedStyles(({ colors, type }) => ({
     padding: 0,
     outlineWidth: 0,
     outlineStyle: 'solid',
+    paddingTop: SPACE.xs,
+    maxHeight: 104,
+    ...Platform.select({ web: /** @type {{}} */ ({ fieldSizing: 'content' }) }),
   },
   summary: { justifyContent: 'flex-start' },
 }));

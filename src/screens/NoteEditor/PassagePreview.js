@@ -1,7 +1,8 @@
 /** @import { Passage } from '../../utils/scripture/numbering.js' */
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText.js';
-import { Button } from '../../components/Button.js';
+import { Button, IconButton } from '../../components/Button.js';
+import { BibleIcon } from '../../components/icons.js';
 import { usePassageText } from '../../hooks/useBible.js';
 import { plainText, quotation } from '../../utils/scripture/bibleLines.js';
 import { passageName } from '../../utils/scripture/passage.js';
@@ -9,7 +10,7 @@ import { SPACE } from '../../utils/theme/tokens.js';
 
 const PREVIEWED_LINES = 40;
 // The keyboard takes about 40% of the screen, and the note needs most of what is left.
-const SHARE_OF_SCREEN = 0.14;
+const SHARE_OF_SCREEN = 0.15;
 
 /** @param {{passage: Passage, onInsert: (text: string) => void, onOpen: (passage: Passage) => void}} props */
 export function PassagePreview({ passage: wanted, onInsert, onOpen }) {
@@ -26,7 +27,9 @@ export function PassagePreview({ passage: wanted, onInsert, onOpen }) {
         style={{ maxHeight: height * SHARE_OF_SCREEN }}
       >
         <View style={styles.spread}>
-          <AppText variant="control">{passageName(passage)}</AppText>
+          <AppText variant="control" numberOfLines={1} style={styles.name}>
+            {passageName(passage)}
+          </AppText>
           <AppText variant="caption" tone="muted">
             {passage.translation}
           </AppText>
@@ -42,7 +45,7 @@ export function PassagePreview({ passage: wanted, onInsert, onOpen }) {
           label="Insert text"
           onPress={() => onInsert(quotation(lines, passage))}
         />
-        <Button kind="plain" label="Open in Bible" onPress={() => onOpen(passage)} />
+        <IconButton icon={BibleIcon} label="Open in Bible" onPress={() => onOpen(passage)} />
       </View>
     </View>
   );
@@ -50,9 +53,10 @@ export function PassagePreview({ passage: wanted, onInsert, onOpen }) {
 
 const styles = StyleSheet.create({
   preview: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
+  name: { flexShrink: 1 },
   spread: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     justifyContent: 'space-between',
     alignItems: 'center',
     columnGap: SPACE.md,

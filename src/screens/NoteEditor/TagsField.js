@@ -21,7 +21,6 @@ export const TagsField = ({ tags, typed, problem, onType, onCommit, onRemove }) 
       onChangeText={(text) => (text.includes(',') ? onCommit(text) : onType(text))}
       onSubmitEditing={() => onCommit(typed)}
       submitBehavior="submit"
-      blurOnSubmit={false}
       autoCapitalize="none"
       returnKeyType="done"
     />

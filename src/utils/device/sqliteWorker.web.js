@@ -3,9 +3,9 @@ import sqlite3InitModule from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 import { BIBLE_FILE } from '../db/bibleFile.js';
 import { wasmSqliteDriver } from '../db/drivers/wasmSqlite.js';
+import { openJournalPool } from './journalPool.web.js';
 
 const JOURNAL_PATH = '/journal.sqlite';
-const HANDOVER_TRIES = 50;
 
 /** SQLite reports any storage fault as an I/O error; the browser's own reason goes only to this log. @type {unknown} */
 let storageFault;
@@ -24,26 +24,6 @@ const ready = sqlite3InitModule();
 const drivers = {};
 /** @type {import('@sqlite.org/sqlite-wasm').SAHPoolUtil} */
 let pool;
-
-/** A closed tab gives up its lock a moment before its files. */
-async function openPool() {
-  const sqlite3 = await ready;
-  // Without preserveOnInitFailure, a failure here deletes the journal.
-  const options = {
-    name: 'journal',
-    preserveOnInitFailure: true,
-    forceReinitIfPreviouslyFailed: true,
-  };
-  for (let tries = 1; ; tries++) {
-    try {
-      return await sqlite3.installOpfsSAHPoolVfs(options);
-    } catch (error) {
-      const isHeld = error instanceof DOMException && error.name === 'NoModificationAllowedError';
-      if (!isHeld || tries === HANDOVER_TRIES) throw error;
-      await new Promise((resolve) => setTimeout(resolve, 100));
-    }
-  }
-}
 
 /** @param {(fraction: number) => void} onProgress */
 async function downloadBible(onProgress) {
@@ -68,9 +48,7 @@ async function downloadBible(onProgress) {
 
 const sqliteWorker = {
   async openJournal() {
-    pool = await openPool();
-    // A first start that was cut short can leave the pool too small for a database and its journal.
-    await pool.reserveMinimumCapacity(4);
+    pool = await openJournalPool(await ready);
     drivers.journal = wasmSqliteDriver(new pool.OpfsSAHPoolDb(JOURNAL_PATH));
   },
 

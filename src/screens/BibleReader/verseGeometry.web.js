@@ -1,0 +1,14 @@
+/** @type {typeof import('./verseGeometry.js').measureVerses} */
+export const measureVerses = (blocks, _drawn, page) => {
+  const pageTop = page.getBoundingClientRect().top;
+  const verses = blocks.flatMap(({ pieces }) => pieces.filter((piece) => piece.opensVerse));
+  const openings = /** @type {HTMLElement} */ (page).querySelectorAll(
+    '[data-testid^="verse-"][tabindex]',
+  );
+  return new Map(
+    verses.map(({ verse }, index) => [
+      verse,
+      openings[index].getBoundingClientRect().top - pageTop,
+    ]),
+  );
+};
