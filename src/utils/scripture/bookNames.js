@@ -21,7 +21,7 @@ const AMBIGUOUS = {
   scrap:
     'song songs mar mat act pro jam jon zach philip phillip numb duet est nah hag tit cant sos ' +
     'ge le nu nb de jg ru ne es jb pr ec je jr la da ho ob mc na hb zp hg zc ml lu ac ro rm ga ' +
-    'jm jd rv mic mal php palm palms rut colo',
+    'jm jd rv mic mal php palm palms rut colo jams philippines',
   grammar: 'is am he re',
 };
 const AMBIGUITY = new Map(
@@ -30,8 +30,11 @@ const AMBIGUITY = new Map(
   ),
 );
 
-// Real words that are one slip away from a book's name.
-const NOT_MISSPELLINGS = ['number', 'judge', 'judged', 'daniela', 'revelator', 'relation'];
+// Words and names that start a book's name, or are one slip away from it.
+const NOT_MISSPELLINGS = `number judge judged daniela danial denial either ether escher ransom roans
+  romano romany romansh revelator relation regulation relegation revaluation revocation revolution
+  lacerations lamination limitations colombians philippine plovers proves jeremiad gene genes dani
+  levi prove lame lament hose mica`.split(/\s+/);
 
 /** @param {string} name */
 const squash = (name) => name.toLowerCase().replace(/[\s.]/g, '');
@@ -44,13 +47,12 @@ const spellingsOf = (book) => {
   return [squash(book.name), squash(book.osis), ...book.aliases.map((alias) => ordinal + alias)];
 };
 const BY_SPELLING = new Map(BOOKS.flatMap((book) => spellingsOf(book).map((key) => [key, book])));
-const LONG_NAMES = BOOKS.map((book) => ({ book, name: squash(book.name) })).filter(
-  ({ name }) => name.length >= 6,
-);
+const NAMES = BOOKS.map((book) => ({ book, name: squash(book.name) }));
+const LONG_NAMES = NAMES.filter(({ name }) => name.length >= 6);
 
 /** @param {string} key */
 function nearestName(key) {
-  if (key.length < 5 || NOT_MISSPELLINGS.includes(key)) return undefined;
+  if (key.length < 5) return undefined;
   const opening = key.slice(0, /^\d/.test(key) ? 2 : 1);
   const [best, next] = LONG_NAMES.filter(({ name }) => name.startsWith(opening))
     .map((each) => ({
@@ -73,19 +75,18 @@ function nearestName(key) {
 export function recogniseBook(word, ordinal) {
   const key = `${ordinal ?? ''}${squash(word)}`;
   const book = BY_SPELLING.get(key);
-  if (book)
-    return {
-      book,
-      ambiguity:
-        AMBIGUITY.get(key) ?? (/^\d..$/.test(key) && !key.endsWith('jn') ? 'scrap' : 'book'),
-    };
+  if (book) {
+    const isTerse = /^\d(?!jn)..$/.test(key);
+    return { book, ambiguity: AMBIGUITY.get(key) ?? (isTerse ? 'scrap' : 'book') };
+  }
+  if (key.length < 4 || NOT_MISSPELLINGS.includes(key)) return undefined;
   const near = nearestName(key);
-  return (
-    near && {
-      book: near.book,
-      ambiguity: near.name.length >= 8 && near.slips < 3 ? 'book' : 'scrap',
-    }
-  );
+  if (near) {
+    const isPlain = near.name.length >= 7 && near.slips <= 2;
+    return { book: near.book, ambiguity: isPlain ? 'person' : 'scrap' };
+  }
+  const started = NAMES.filter(({ name }) => name.startsWith(key));
+  return started.length === 1 ? { book: started[0].book, ambiguity: 'scrap' } : undefined;
 }
 
 /**

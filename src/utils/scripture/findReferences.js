@@ -2,6 +2,7 @@
 /** @import { Passage, Translation } from './numbering.js' */
 /** @import { Reading } from './referenceNumbers.js' */
 import { recogniseBook } from './bookNames.js';
+import { findInvertedReferences } from './invertedReferences.js';
 import { toOsis } from './passage.js';
 import {
   continuesNumber,
@@ -10,6 +11,7 @@ import {
   endsWithSocialCue,
   startsClockRange,
   startsCount,
+  startsDay,
   startsWord,
 } from './referenceContext.js';
 import { readItem, readNextItem, readOpening, textAfter } from './referenceNumbers.js';
@@ -18,7 +20,7 @@ import { readItem, readNextItem, readOpening, textAfter } from './referenceNumbe
 
 // Every repeat is bounded, so a scan takes time in proportion to the text.
 const WORD_BEFORE_NUMBER =
-  /(?<![a-zÀ-ɏ])(songs? of [a-z]{3,9}|[a-z]{2,16})\.? {0,2}((?:, )?(?:chapters?|chap|chp|ch|verses?|vv?)\.? ?)?(?=\d)/gi;
+  /(?:(?<![a-zÀ-ɏ])(?!(?<=[1-3])(?:st|nd|rd)[a-z])|(?<=[1-3](?:st|nd|rd)))(songs? of [a-z]{3,9}|[a-z]{2,16})\.? {0,2}((?:, )?(?:chapters?|chap|chp|ch|verses?|vv?)\.? ?)?(?=\d)/gi;
 const ORDINAL = /(?:^|[^\w:.$])(?:([1-3])(?:st|nd|rd)?|(i{1,3}|first|second|third)(?= )) ?$/i;
 const ORDINAL_WORDS = ['i', 'ii', 'iii', 'first', 'second', 'third'];
 
@@ -57,7 +59,7 @@ function isBelievable(ambiguity, { word, lead, after, opening, saysChapter }) {
   }
   const couldBeClock = !opening.isPair || (chapter <= 12 && verse % 5 === 0 && verse >= 10);
   if ((couldBeClock && endsWithSocialCue(lead)) || startsClockRange(after)) return false;
-  if (opening.isPair) return true;
+  if (opening.isPair) return !(couldBeClock && startsDay(after));
   if (ambiguity === 'scrap' || startsCount(after)) return false;
   return (
     ambiguity === 'person' ||
@@ -102,7 +104,9 @@ export function findPassages(original, translation) {
       item = readNextItem(source, item);
     }
   }
-  return found;
+  return [...found, ...findInvertedReferences(text, translation)]
+    .sort((a, b) => a.from - b.from)
+    .filter((each, index, all) => index === 0 || each.from >= all[index - 1].to);
 }
 
 /**

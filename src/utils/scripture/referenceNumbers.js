@@ -4,7 +4,7 @@
 import { recogniseBook } from './bookNames.js';
 import { chapterCount } from './numbering.js';
 import { resolveCitation } from './passage.js';
-import { continuesNumber, startsCount, startsWord } from './referenceContext.js';
+import { continuesNumber, mayStartCount, startsCount, startsWord } from './referenceContext.js';
 
 /**
  * @typedef {{text: string, book: number, translation: Translation}} Source
@@ -71,7 +71,7 @@ const readFurther = (text, at, chapter, isLoose) => {
   if (!reading || startsNumberedBook(text, at)) return undefined;
   const after = textAfter(text, reading.to);
   if (continuesNumber(after)) return undefined;
-  return isLoose && !reading.isPair && startsCount(after) ? undefined : reading;
+  return isLoose && !reading.isPair && mayStartCount(after) ? undefined : reading;
 };
 
 /** @type {(point: Point) => number | undefined} */
@@ -85,7 +85,12 @@ export const readItem = ({ text, book, translation }, start) => {
   const mark = matchAt(RANGE_MARK, text, start.to);
   const end =
     mark &&
-    readFurther(text, start.to + mark[0].length, chapterOfVerses(start.point), mark[0] !== '-');
+    readFurther(
+      text,
+      start.to + mark[0].length,
+      chapterOfVerses(start.point),
+      mark[0] !== '-' && !/v/i.test(mark[0]),
+    );
   for (const last of end ? [end, start] : [start]) {
     const passage = resolveCitation({ book, start: start.point, end: last.point }, translation);
     if (passage) return { passage, end: last.point, to: last.to };
