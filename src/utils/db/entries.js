@@ -1,10 +1,10 @@
 /** @import { Draft, Entry, EntryFields, Link, Stamps } from '../journal/records.js' */
 /** @import { Connection, Database, Statement } from './database.js' */
 import groupBy from 'lodash/groupBy.js';
-import { localDate, purgeCutoff, timestamp } from '../journal/dates.js';
+import { localDate, timestamp } from '../journal/dates.js';
 import { storedFields } from '../journal/entry.js';
 import { fold } from '../journal/searchText.js';
-import { ENTRIES, LINKS, LIST, newStamps } from './tables.js';
+import { ENTRIES, KEY_OF_ENTRY, LINKS, LIST, newStamps } from './tables.js';
 
 /**
  * Writes an entry's row and its place in the search index, which always go together.
@@ -13,7 +13,7 @@ import { ENTRIES, LINKS, LIST, newStamps } from './tables.js';
 export const putEntry = (entry) => [
   ENTRIES.put({ ...entry, tags: JSON.stringify(entry.tags) }),
   [
-    'INSERT OR REPLACE INTO search (rowid, title, body, details) VALUES ((SELECT key FROM entries WHERE id = ?), ?, ?, ?)',
+    `INSERT OR REPLACE INTO search (rowid, title, body, details) VALUES (${KEY_OF_ENTRY}, ?, ?, ?)`,
     [
       entry.id,
       fold(entry.title),
@@ -113,22 +113,4 @@ export const entryStore = (db) => ({
       'SELECT value FROM labels WHERE field = ? GROUP BY value ORDER BY count(*) DESC, value';
     return (await db.query(sql, [field])).map((row) => row.value);
   },
-
-  /** Removes for good whatever was deleted more than 30 days ago. */
-  purge: () =>
-    db.transaction(async (connection) => {
-      const params = [purgeCutoff()];
-      const expired = await connection.query('SELECT key FROM entries WHERE deletedAt < ?', params);
-      await connection.batch([
-        ...expired.map(
-          ({ key }) => /** @type {Statement} */ (['DELETE FROM search WHERE rowid = ?', [key]]),
-        ),
-        ...['entries', 'links', 'highlights', 'bookmarks'].map(
-          (name) => /** @type {Statement} */ ([`DELETE FROM ${name} WHERE deletedAt < ?`, params]),
-        ),
-      ]);
-      // FTS5 only masks a deleted row's words until its segments are merged.
-      if (expired.length > 0)
-        await connection.query("INSERT INTO search (search) VALUES ('optimize')");
-    }),
 });

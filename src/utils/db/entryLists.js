@@ -54,8 +54,8 @@ const overlapping = (columns, passage, condition = 'TRUE') =>
       spansIn(passage, translation).map(
         ([first, last]) =>
           /** @type {Clause} */ ([
-            `SELECT ${columns} FROM links JOIN entries ON entries.id = entryId
-        WHERE links.deletedAt IS NULL AND source <> 'dismissed' AND ${condition}
+            `SELECT ${columns} FROM links
+        WHERE deletedAt IS NULL AND source <> 'dismissed' AND ${condition}
           AND translation = ? AND first BETWEEN ? AND ? AND last >= ?`,
             translation,
             verseId(verseParts(first).book, 0, 0),
@@ -71,7 +71,7 @@ const overlapping = (columns, passage, condition = 'TRUE') =>
 const searchClauses = ({ terms, references }) => {
   const clauses = terms.length > 0 ? [keyIn([MATCHING_TEXT, terms.map(phrase).join(' ')])] : [];
   if (references.length > 0) {
-    const linked = references.map(({ passage }) => overlapping('key', passage));
+    const linked = references.map(({ passage }) => overlapping('entryKey', passage));
     const spelledOut = references
       .filter(({ words }) => words.length > 0)
       .map(({ words }) => /** @type {Clause} */ ([MATCHING_TEXT, citedAs(words)]));
@@ -90,7 +90,7 @@ const source = ({ list = 'newest', type, tag, passage, prayerStatus }, search) =
   if (prayerStatus) clauses.push(['prayerStatus = ?', prayerStatus]);
   if (tag)
     clauses.push(keyIn(["SELECT entryKey FROM labels WHERE field = 'tag' AND value = ?", tag]));
-  if (passage) clauses.push(keyIn(overlapping('key', passage)));
+  if (passage) clauses.push(keyIn(overlapping('entryKey', passage)));
   if (search) clauses.push(...searchClauses(search));
   const [where, ...params] = join(clauses, ' AND ');
   return [`entries INDEXED BY ${LISTS[list].index} WHERE ${where}`, ...params];
@@ -131,12 +131,12 @@ export const entryLists = (db) => ({
    * @type {(chapter: Passage) => Promise<{noted: Passage[], entryCount: number}>}
    */
   async notesOn(chapter) {
-    const isLive = '+key NOT IN (SELECT key FROM entries WHERE deletedAt IS NOT NULL)';
-    const [links, ...params] = overlapping('translation, first, last, key', chapter, isLive);
+    const isLive = 'entryKey NOT IN (SELECT key FROM entries WHERE deletedAt IS NOT NULL)';
+    const [links, ...params] = overlapping('translation, first, last, entryKey', chapter, isLive);
     const [noted, [{ entryCount }]] = await db.snapshot((connection) =>
       connection.batch([
         [`SELECT DISTINCT translation, first, last FROM (${links})`, params],
-        [`SELECT count(DISTINCT key) AS entryCount FROM (${links})`, params],
+        [`SELECT count(DISTINCT entryKey) AS entryCount FROM (${links})`, params],
       ]),
     );
     return { noted, entryCount };

@@ -5,6 +5,7 @@ import { entryStore } from './entries.js';
 import { entryLists } from './entryLists.js';
 import { markStore } from './marks.js';
 import { prepareJournal } from './migrations.js';
+import { journalPurge } from './purge.js';
 import { journalRestore } from './restore.js';
 import { settingsStore } from './settings.js';
 
@@ -21,5 +22,6 @@ export async function openJournal(driver) {
     ...settingsStore(db),
     ...journalCopies(db),
     ...journalRestore(db),
+    ...journalPurge(db),
   };
 }

@@ -30,12 +30,12 @@ export const MIGRATIONS = [
     'CREATE INDEX entriesDeleted ON entries (deletedAt) WHERE deletedAt IS NOT NULL',
 
     `CREATE TABLE links (
-      ${STAMPS}, entryId TEXT NOT NULL REFERENCES entries (id) ON DELETE CASCADE,
+      ${STAMPS}, entryId TEXT NOT NULL REFERENCES entries (id) ON DELETE CASCADE, entryKey INTEGER NOT NULL,
       translation TEXT NOT NULL, first INTEGER NOT NULL, last INTEGER NOT NULL CHECK (last >= first),
       source TEXT NOT NULL
     ) STRICT`,
     'CREATE INDEX linksOfEntry ON links (entryId)',
-    `CREATE INDEX linksByVerse ON links (translation, first, last, entryId)
+    `CREATE INDEX linksByVerse ON links (translation, first, last, entryKey)
       WHERE deletedAt IS NULL AND source <> 'dismissed'`,
     'CREATE INDEX linksDeleted ON links (deletedAt) WHERE deletedAt IS NOT NULL',
 
@@ -54,7 +54,7 @@ export const MIGRATIONS = [
     'CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT) STRICT',
 
     `CREATE VIRTUAL TABLE search USING fts5 (
-      title, body, details, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2'
+      title, body, details, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2 3'
     )`,
     `CREATE TABLE labels (
       field TEXT NOT NULL, value TEXT NOT NULL COLLATE NOCASE, entryKey INTEGER NOT NULL,

@@ -22,7 +22,7 @@ test.each([
   ['with a byte-order mark', `\ufeff${SAMPLE}`],
   ['with CRLF', SAMPLE.replaceAll('\n', '\r\n')],
   ['re-indented, with keys reordered', JSON.stringify(JSON.parse(SAMPLE), reversedKeys, '\t')],
-  ['with times respelt', SAMPLE.replaceAll('Z"', '+00:00"')],
+  ['with times respelt', SAMPLE.replace(/T([\d:.]+)Z"/g, ' $1+00:00"')],
 ])('the version-1 backup restores whole %s', async (_, text) => {
   const journal = await testJournal();
   expect(await restore(journal, text)).toMatchObject({ added: 5, marks: 3 });

@@ -5,6 +5,9 @@ import { v4 as uuid } from 'uuid';
 /** @type {(now: string) => Stamps} */
 export const newStamps = (now) => ({ id: uuid(), createdAt: now, updatedAt: now, deletedAt: null });
 
+/** Turns an entry's id into the key that the search index, labels and links know it by. */
+export const KEY_OF_ENTRY = '(SELECT key FROM entries WHERE id = ?)';
+
 /**
  * The columns of one kind of record, and a statement that writes one whole.
  * @param {string} name
@@ -13,14 +16,19 @@ export const newStamps = (now) => ({ id: uuid(), createdAt: now, updatedAt: now,
  */
 function table(name, fields, identity) {
   const columns = ['id', 'createdAt', 'updatedAt', 'deletedAt', ...fields];
-  const written = identity ? [identity, ...columns] : columns;
-  const updated = identity ? columns : columns.slice(1);
-  const sql = `INSERT INTO ${name} (${written}) VALUES (${written.map(() => '?')})
+  const isOfEntry = fields.includes('entryId');
+  const written = [...columns, ...(identity ? [identity] : []), ...(isOfEntry ? ['entryKey'] : [])];
+  const values = written.map((column) => (column === 'entryKey' ? KEY_OF_ENTRY : '?'));
+  const updated = written.filter((column) => column !== (identity ?? 'id'));
+  const sql = `INSERT INTO ${name} (${written}) VALUES (${values})
     ON CONFLICT (${identity ?? 'id'}) DO UPDATE SET ${updated.map((column) => `${column} = excluded.${column}`)}`;
   return {
     select: `SELECT ${columns} FROM ${name}`,
     /** @type {(record: Record<string, any>) => Statement} */
-    put: (record) => [sql, written.map((column) => record[column])],
+    put: (record) => [
+      sql,
+      written.map((column) => record[column === 'entryKey' ? 'entryId' : column]),
+    ],
   };
 }
 
