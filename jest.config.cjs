@@ -1,6 +1,7 @@
 const ESM_PACKAGES =
   '(jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|lucide-react-native|uuid|immer|react-redux|@reduxjs|standard-navigation';
 const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/test-results'],
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES})/)`],
 };

@@ -41,6 +41,8 @@ const offline = VitePWA({
   workbox: {
     globPatterns: ['**/*.{html,js,wasm,svg,png,sqlite}'],
     maximumFileSizeToCacheInBytes: 20e6,
+    // These change their names when they change, so the first load's download can be reused.
+    dontCacheBustURLsMatching: /^assets\/|\.sqlite$/,
     clientsClaim: true,
     inlineWorkboxRuntime: true,
   },

@@ -87,14 +87,31 @@ test('a first load shows progress, and one that breaks off is made good', async 
   context,
 }) => {
   let breakOff;
-  await context.route('**/*.sqlite', (route) => (breakOff = () => route.abort()));
+  await context.route('**/*.sqlite*', (route) =>
+    breakOff ? route.abort() : (breakOff = () => route.abort()),
+  );
   await page.goto('/bible/WEB/Rev.22');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await expect.poll(() => breakOff).toBeDefined();
   await breakOff();
+  await expect(page.getByRole('alert')).toContainText('could not be downloaded');
   await context.unrouteAll();
   await press(page, 'Try again');
   await expect(verse(page, 21)).toContainText('Amen');
+});
+
+test('a half-copied Bible repairs itself, for offline use too', async ({ page, context }) => {
+  await writeNote(page, 'set up');
+  await page.evaluate(async () => {
+    const cache = await caches.open((await caches.keys())[0]);
+    const whole = await (await cache.match('/bible-v1.sqlite')).blob();
+    await cache.put('/bible-v1.sqlite', new Response(whole.slice(0, whole.size / 2)));
+  });
+  for (const isOffline of [false, true]) {
+    await context.setOffline(isOffline);
+    await page.goto('/bible/WEB/Rev.22');
+    await expect(verse(page, 21)).toContainText('Amen');
+  }
 });
 
 test('an update waits, and never reloads a note', async ({ page }, testInfo) => {
@@ -108,7 +125,9 @@ test('an update waits, and never reloads a note', async ({ page }, testInfo) => 
     const note = await field(page, 'Note').elementHandle();
     await note.fill('x'.repeat(50001));
     appendFileSync(`${copy}/dist/sw.js`, '\n// the next version');
-    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    await page.evaluate(async () => {
+      await (await navigator.serviceWorker.ready).update();
+    });
     await expect
       .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
       .toBe('installed');

@@ -2,14 +2,19 @@
 /** @import { QueueStatus } from '../utils/journal/saveQueue.js' */
 /** @import { OpenedDraft } from './useOpenedDraft.js' */
 import { useFocusEffect } from '@react-navigation/native';
-import isEqual from 'lodash/isEqual.js';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { entriesApi, entriesChanged } from '../redux/entriesApi.js';
 import { onBackground, parkDraft, unparkDraft, warnBeforeClosing } from '../utils/device/lifecycle';
-import { withinLimits } from '../utils/journal/entry.js';
-import { currentLinks } from '../utils/journal/links.js';
-import { createSaveQueue } from '../utils/journal/saveQueue.js';
+import { createNoteSaver } from '../utils/journal/noteSaver.js';
 import { useAppDispatch } from './useStore.js';
+
+/** @type {(status: QueueStatus, isOverLimit: boolean, isStored: boolean) => 'failed' | 'overLimit' | 'saving' | 'saved' | 'blank'} */
+const stateOf = (status, isOverLimit, isStored) => {
+  if (status.state === 'failed') return 'failed';
+  if (isOverLimit) return 'overLimit';
+  if (status.state === 'pending') return 'saving';
+  return isStored ? 'saved' : 'blank';
+};
 
 /**
  * Stores the form as it changes, and says truthfully how far that has got.
@@ -17,73 +22,49 @@ import { useAppDispatch } from './useStore.js';
  * @param {OpenedDraft} opened
  * @param {import('../utils/journal/typedReferences.js').NoteScanner} scanner
  */
-export function useAutosave(form, opened, scanner) {
+export function useAutosave(form, { draft, origin }, scanner) {
   const dispatch = useAppDispatch();
-  const [status, setStatus] = useState(/** @type {QueueStatus} */ ({ state: 'clean' }));
+  const [status, setStatus] = useState(
+    /** @type {QueueStatus} */ ({ state: origin === 'parked' ? 'pending' : 'clean' }),
+  );
   const [limitProblems, setLimitProblems] = useState(/** @type {string[]} */ ([]));
-  const [isStored, setIsStored] = useState(opened.origin !== 'new');
+  const [isStored, setIsStored] = useState(origin !== 'new');
+  const areListsStale = useRef(false);
 
-  const [saver] = useState(() => {
-    let storable = opened.draft;
-    let hasWritten = false;
-    let fits = true;
-    let isClosed = false;
-    const queue = createSaveQueue({
-      read: () => ({
-        ...storable,
-        links: currentLinks(storable.links, scanner.passagesIn(storable)),
-      }),
-      async write(draft) {
-        await dispatch(entriesApi.endpoints.saveDraft.initiate(draft, { track: false })).unwrap();
-        hasWritten = true;
+  const [saver] = useState(() =>
+    createNoteSaver({
+      draft,
+      scanner,
+      async write(latest) {
+        await dispatch(entriesApi.endpoints.saveDraft.initiate(latest, { track: false })).unwrap();
+        areListsStale.current = true;
         setIsStored(true);
       },
-      onStatus(next) {
-        if (next.state === 'clean') unparkDraft(storable.id);
-        setStatus(next);
-      },
-      startsUnsaved: opened.origin === 'parked',
-    });
-    return {
-      ...queue,
-      /** @param {Draft} values */
-      take(values) {
-        const { draft, problems } = withinLimits(values, storable);
-        if (!fits || problems.length > 0) setLimitProblems(problems);
-        fits = problems.length === 0;
-        if (isEqual(draft, storable)) return;
-        storable = draft;
-        queue.changed();
-      },
-      async settle() {
-        await queue.flush();
-        if (hasWritten) dispatch(entriesChanged());
-        hasWritten = false;
-      },
-      readyToLeave: async () => isClosed || ((await queue.flush()) && fits),
-      close() {
-        isClosed = true;
-        queue.close();
-        unparkDraft(storable.id);
-      },
-    };
-  });
+      parking: { park: parkDraft, unpark: unparkDraft },
+      onStatus: setStatus,
+      onLimits: setLimitProblems,
+    }),
+  );
 
+  useEffect(() => {
+    if (origin === 'parked') saver.saveAsOpened();
+  }, [origin, saver]);
   useEffect(
     () =>
       form.subscribe({ formState: { values: true }, callback: ({ values }) => saver.take(values) }),
     [form, saver],
   );
+  useEffect(() => onBackground(saver.suspend), [saver]);
   // Runs on leaving the screen, and on unmounting for any reason, a render error included.
-  useFocusEffect(useCallback(() => () => saver.settle(), [saver]));
-  useEffect(
-    () =>
-      onBackground(() => {
-        const unsaved = saver.unsaved();
-        saver.flush();
-        if (unsaved) parkDraft(unsaved);
-      }),
-    [saver],
+  useFocusEffect(
+    useCallback(
+      () => async () => {
+        await saver.flush();
+        if (areListsStale.current) dispatch(entriesChanged());
+        areListsStale.current = false;
+      },
+      [dispatch, saver],
+    ),
   );
 
   const problems =
@@ -91,23 +72,14 @@ export function useAutosave(form, opened, scanner) {
   const hasProblem = problems.length > 0;
   useEffect(() => (hasProblem ? warnBeforeClosing() : undefined), [hasProblem]);
 
+  const { flush, readyToLeave, close } = saver;
   return {
-    /** @type {'blank' | 'saving' | 'saved' | 'failed' | 'overLimit'} */
-    state:
-      status.state === 'failed'
-        ? 'failed'
-        : hasProblem
-          ? 'overLimit'
-          : status.state === 'pending'
-            ? 'saving'
-            : isStored
-              ? 'saved'
-              : 'blank',
+    state: stateOf(status, limitProblems.length > 0, isStored),
     problems,
     isStored,
-    flush: saver.flush,
-    readyToLeave: saver.readyToLeave,
-    close: saver.close,
+    flush,
+    readyToLeave,
+    close,
   };
 }
 

@@ -8,6 +8,7 @@ import { isCaption, splitItalics } from '../../utils/scripture/bibleLines.js';
 import { verseParts } from '../../utils/scripture/numbering.js';
 import { SPACE } from '../../utils/theme/tokens.js';
 import { verseControl } from './verseControl';
+import { keepLines } from './verseGeometry';
 
 /**
  * @typedef {Piece & Partial<VerseMarks> & {closesVerse: boolean, isSelected: boolean, isMarked: boolean, isTabStop: boolean}} ShownPiece
@@ -95,9 +96,7 @@ export const TextBlock = memo(
         ref={(node) => {
           drawn.node = /** @type {any} */ (node);
         }}
-        onTextLayout={
-          pieces.length > 1 ? ({ nativeEvent }) => (drawn.lines = nativeEvent.lines) : undefined
-        }
+        onTextLayout={pieces.length > 1 ? keepLines(drawn) : undefined}
         style={[
           styles.block,
           styles[kind],

@@ -1,9 +1,5 @@
 /**
- * Props that make a run of text a control of its own to assistive technology.
- * @param {{isSelected: boolean, isTabStop: boolean, isLink: boolean, onPress: () => void}} verse
- * @returns {import('react-native').TextProps}
+ * Props that make a run of text a control of its own. TalkBack reaches only links inside a paragraph.
+ * @type {(verse: {isSelected: boolean, isTabStop: boolean, isLink: boolean, onPress: () => void}) => import('react-native').TextProps}
  */
-export const verseControl = ({ isSelected, isLink }) => ({
-  accessibilityRole: isLink ? 'link' : 'button',
-  accessibilityState: { selected: isSelected },
-});
+export const verseControl = () => ({ accessibilityRole: 'link' });

@@ -27,3 +27,10 @@ export function measureVerses(blocks, drawn, page) {
   });
   return tops;
 }
+
+/** @type {(drawn: DrawnBlock) => import('react-native').TextProps['onTextLayout']} */
+export const keepLines =
+  (drawn) =>
+  ({ nativeEvent }) => {
+    drawn.lines = nativeEvent.lines;
+  };

@@ -12,3 +12,6 @@ export const measureVerses = (blocks, _drawn, page) => {
     ]),
   );
 };
+
+/** Listing lines is slow in a browser, which can measure a verse directly. */
+export const keepLines = () => undefined;

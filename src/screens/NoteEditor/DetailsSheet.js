@@ -1,7 +1,7 @@
 /** @import { Draft } from '../../utils/journal/records.js' */
 import capitalize from 'lodash/capitalize.js';
 import { useState } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Choice, WrappingRow } from '../../components/Chip.js';
@@ -14,9 +14,11 @@ import { ENTRY_TYPES } from '../../utils/journal/records.js';
 import { Suggestions } from './Suggestions.js';
 import { TagsField } from './TagsField.js';
 
-/** @param {{name: 'speaker' | 'church'}} props */
-function NameField({ name }) {
-  const { field } = useController({ name });
+/** @typedef {import('react-hook-form').Control<Draft>} Control */
+
+/** @param {{control: Control, name: 'speaker' | 'church'}} props */
+function NameField({ control, name }) {
+  const { field } = useController({ control, name });
   return (
     <>
       <TextField
@@ -32,10 +34,8 @@ function NameField({ name }) {
   );
 }
 
-/** @param {{onShare: () => void, onDelete: () => void, onClose: () => void}} props */
-export function DetailsSheet({ onShare, onDelete, onClose }) {
-  /** @type {import('react-hook-form').UseFormReturn<Draft>} */
-  const { control } = useFormContext();
+/** @param {{control: Control, onShare: () => void, onDelete: () => void, onClose: () => void}} props */
+export function DetailsSheet({ control, onShare, onDelete, onClose }) {
   const { field: type } = useController({ control, name: 'type' });
   const { field: date } = useController({ control, name: 'sermonDate' });
   const { field: tags } = useController({ control, name: 'tags' });
@@ -85,8 +85,8 @@ export function DetailsSheet({ onShare, onDelete, onClose }) {
           value={date.value}
           onChange={date.onChange}
         />
-        <NameField name="speaker" />
-        <NameField name="church" />
+        <NameField control={control} name="speaker" />
+        <NameField control={control} name="church" />
         <TagsField
           tags={tags.value}
           {...tagEntry}

@@ -3,7 +3,7 @@
 /** @import { BodyHandle } from './NoteBody.js' */
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { PassagePicker } from '../../components/PassagePicker.js';
 import { Screen } from '../../components/Screen.js';
 import { useAppNavigation } from '../../hooks/useAppNavigation.js';
@@ -57,13 +57,16 @@ export function Editor({ opened }) {
     [refresh],
   );
   const openDetails = useCallback(() => setSheet('details'), []);
+  const openPicker = useCallback(() => setSheet('picker'), []);
   const focusBody = useCallback(() => body.current?.focus(), []);
 
-  /** @param {string} quotation */
-  function insertBelowCursor(quotation) {
-    const { from, to } = lineAround(form.getValues('body'), cursor.current);
-    body.current?.insert(to, `${from === to ? '' : '\n'}${quotation}\n`);
-  }
+  const insertBelowCursor = useCallback(
+    (/** @type {string} */ quotation) => {
+      const { from, to } = lineAround(form.getValues('body'), cursor.current);
+      body.current?.insert(to, `${from === to ? '' : '\n'}${quotation}\n`);
+    },
+    [form],
+  );
 
   /** @returns {Draft} */
   const onScreen = () => ({ ...form.getValues(), links });
@@ -78,7 +81,7 @@ export function Editor({ opened }) {
   }
 
   return (
-    <FormProvider {...form}>
+    <>
       <Screen>
         <EditorBar state={autosave.state} onBack={goBack} onDetails={openDetails} />
         <SaveProblems autosave={autosave} onCopy={copyNote} />
@@ -90,7 +93,7 @@ export function Editor({ opened }) {
               onOpen={openPassage}
               onRemove={remove}
               onInsert={insertBelowCursor}
-              onAdd={() => setSheet('picker')}
+              onAdd={openPicker}
             />
           }
         >
@@ -105,6 +108,7 @@ export function Editor({ opened }) {
       </Screen>
       {sheet === 'details' && (
         <DetailsSheet
+          control={form.control}
           onShare={() => share(onScreen())}
           onDelete={deleteNote}
           onClose={() => setSheet(undefined)}
@@ -123,6 +127,6 @@ export function Editor({ opened }) {
         />
       )}
       <LeaveGuard autosave={autosave} onCopy={copyNote} />
-    </FormProvider>
+    </>
   );
 }

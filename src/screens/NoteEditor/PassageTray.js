@@ -28,38 +28,40 @@ const PassageChip = memo(
   isEqual,
 );
 
-/** @param {{links: Link[], current?: Link, onInsert: (text: string) => void, onAdd: () => void} & ChipActions} props */
-export function PassageTray({ links, current, onOpen, onRemove, onInsert, onAdd }) {
-  const { bottom } = useSafeAreaInsets();
-  const row = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
-  const shownCount = useRef(links.length);
-  // Notes are written downwards, so the newest chip is the last.
-  const showNewChip = () => {
-    if (links.length > shownCount.current) row.current?.scrollToEnd({ animated: false });
-    shownCount.current = links.length;
-  };
-  return (
-    <Panel role="region" aria-label="Passages" style={{ paddingBottom: bottom + SPACE.xs }}>
-      {current && <PassagePreview passage={current} onInsert={onInsert} onOpen={onOpen} />}
-      <View style={styles.chips}>
-        {links.length > 0 ? (
-          <>
-            <ScrollingRow ref={row} onContentSizeChange={showNewChip} style={styles.row}>
-              {links.map((link) => (
-                <PassageChip key={toOsis(link)} link={link} onOpen={onOpen} onRemove={onRemove} />
-              ))}
-            </ScrollingRow>
-            <IconButton label="Add passage" icon={PlusIcon} onPress={onAdd} />
-          </>
-        ) : (
-          <View style={styles.invitation}>
-            <Button kind="plain" icon={PlusIcon} label="Add passage" onPress={onAdd} />
-          </View>
-        )}
-      </View>
-    </Panel>
-  );
-}
+export const PassageTray = memo(
+  /** @param {{links: Link[], current?: Link, onInsert: (text: string) => void, onAdd: () => void} & ChipActions} props */
+  function PassageTray({ links, current, onOpen, onRemove, onInsert, onAdd }) {
+    const { bottom } = useSafeAreaInsets();
+    const row = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
+    const shownCount = useRef(links.length);
+    // Notes are written downwards, so the newest chip is the last.
+    const showNewChip = () => {
+      if (links.length > shownCount.current) row.current?.scrollToEnd({ animated: false });
+      shownCount.current = links.length;
+    };
+    return (
+      <Panel role="region" aria-label="Passages" style={{ paddingBottom: bottom + SPACE.xs }}>
+        {current && <PassagePreview passage={current} onInsert={onInsert} onOpen={onOpen} />}
+        <View style={styles.chips}>
+          {links.length > 0 ? (
+            <>
+              <ScrollingRow ref={row} onContentSizeChange={showNewChip} style={styles.row}>
+                {links.map((link) => (
+                  <PassageChip key={toOsis(link)} link={link} onOpen={onOpen} onRemove={onRemove} />
+                ))}
+              </ScrollingRow>
+              <IconButton label="Add passage" icon={PlusIcon} onPress={onAdd} />
+            </>
+          ) : (
+            <View style={styles.invitation}>
+              <Button kind="plain" icon={PlusIcon} label="Add passage" onPress={onAdd} />
+            </View>
+          )}
+        </View>
+      </Panel>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   chips: {

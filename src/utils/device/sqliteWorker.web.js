@@ -1,8 +1,8 @@
 /** @import { Driver, Statement } from '../db/database.js' */
 import sqlite3InitModule from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
-import { BIBLE_FILE } from '../db/bibleFile.js';
 import { wasmSqliteDriver } from '../db/drivers/wasmSqlite.js';
+import { downloadBible } from './bibleDownload.web.js';
 import { openJournalPool } from './journalPool.web.js';
 
 const JOURNAL_PATH = '/journal.sqlite';
@@ -25,34 +25,13 @@ const drivers = {};
 /** @type {import('@sqlite.org/sqlite-wasm').SAHPoolUtil} */
 let pool;
 
-/** @param {(fraction: number) => void} onProgress */
-async function downloadBible(onProgress) {
-  const response = await fetch(`/${BIBLE_FILE}`);
-  if (!response.ok || !response.body) throw new Error('The Bible could not be loaded.');
-  // Only a first load is slow enough to show progress.
-  const size = Number(response.headers.get('content-length'));
-  let received = 0;
-  let reportedAt = Date.now();
-  const counter = new TransformStream({
-    transform(chunk, controller) {
-      received += chunk.length;
-      if (size && Date.now() - reportedAt > 100) {
-        onProgress(Math.min(1, received / size));
-        reportedAt = Date.now();
-      }
-      controller.enqueue(chunk);
-    },
-  });
-  return new Uint8Array(await new Response(response.body.pipeThrough(counter)).arrayBuffer());
-}
-
 const sqliteWorker = {
   async openJournal() {
     pool = await openJournalPool(await ready);
     drivers.journal = wasmSqliteDriver(new pool.OpfsSAHPoolDb(JOURNAL_PATH));
   },
 
-  /** The Bible is read into memory from the offline cache, so there is no copy to go stale or break. @param {(fraction: number) => void} onProgress */
+  /** The Bible stays in memory, so that the offline cache holds its only copy. @param {(fraction: number) => void} onProgress */
   async openBible(onProgress) {
     const [{ oo1, capi, wasm }, bytes] = await Promise.all([ready, downloadBible(onProgress)]);
     const db = new oo1.DB();

@@ -19,7 +19,10 @@ const text = (field) =>
   );
 // One spelling of each moment, since the database compares them as text.
 const moment = z.pipe(
-  z.iso.datetime({ offset: true }),
+  z.string().check(
+    z.overwrite((value) => value.replace(' ', 'T')),
+    z.iso.datetime({ offset: true }),
+  ),
   z.transform((value) => new Date(value).toISOString()),
 );
 const stamps = {

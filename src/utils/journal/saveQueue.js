@@ -16,10 +16,10 @@ const RETRY_MS = 2000;
  * @param {() => T} options.read Called when a write starts, so a keystroke costs nothing here.
  * @param {(value: T) => Promise<unknown>} options.write
  * @param {(status: QueueStatus) => void} options.onStatus
- * @param {boolean} [options.startsUnsaved] Whether the first value needs writing as it is.
  */
-export function createSaveQueue({ read, write, onStatus, startsUnsaved }) {
-  let stored = startsUnsaved ? undefined : read();
+export function createSaveQueue({ read, write, onStatus }) {
+  /** @type {T | undefined} */
+  let stored = read();
   let isDirty = false;
   let isClosed = false;
   /** @type {QueueStatus} */
@@ -66,11 +66,15 @@ export function createSaveQueue({ read, write, onStatus, startsUnsaved }) {
     if (status.state === 'clean') report({ state: 'pending' });
     flushSoon();
   }
-  if (startsUnsaved) changed();
 
   return {
     flush,
     changed,
+    /** Writes the value even though it has not changed. */
+    rewrite() {
+      stored = undefined;
+      changed();
+    },
     /** What the database may still lack. */
     unsaved: () => (status.state === 'clean' || isClosed ? undefined : read()),
     /** Stops for good: the note was deleted, or its writer chose to leave it unsaved. */
