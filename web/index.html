@@ -39,7 +39,6 @@
       #root div[aria-hidden='true'] {
         display: flex !important;
         visibility: hidden;
-        content-visibility: hidden;
       }
     </style>
   </head>

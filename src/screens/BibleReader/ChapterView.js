@@ -2,7 +2,15 @@
 /** @import { Passage } from '../../utils/scripture/numbering.js' */
 /** @import { Measurable } from './verseGeometry.js' */
 import debounce from 'lodash/debounce.js';
-import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { toBlocks } from '../../utils/scripture/bibleLines.js';
 import { passageCovers } from '../../utils/scripture/passage.js';
@@ -24,12 +32,18 @@ import { measureVerses } from './verseGeometry';
 
 // Room above a verse that is scrolled to.
 const HEADROOM = 48;
+const BLOCKS_AHEAD = 40;
 const SETTLED_MS = 250;
 
 /** @param {Props & {chapter: Chapter}} props */
 function Page({ chapter, place, selection, header, onVersePress, onOfferKjv, onRead, ref }) {
   const { translation, first } = chapter.passage;
   const blocks = useMemo(() => toBlocks(chapter.lines), [chapter.lines]);
+  // A long chapter first draws as far as it will be scrolled, and the rest in the background.
+  const firstCount =
+    blocks.findIndex(({ pieces }) => pieces.some(({ verse }) => verse === place.verse)) +
+    BLOCKS_AHEAD;
+  const drawnBlocks = blocks.slice(0, Math.max(firstCount, useDeferredValue(blocks.length, 0)));
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const page = useRef(/** @type {View | null} */ (null));
   const [drawn] = useState(() => blocks.map(() => ({})));
@@ -38,7 +52,11 @@ function Page({ chapter, place, selection, header, onVersePress, onOfferKjv, onR
   const isCurrent = place.chapter.first === first && place.chapter.translation === translation;
 
   const measure = () =>
-    measureVerses(blocks, drawn, /** @type {Measurable} */ (/** @type {unknown} */ (page.current)));
+    measureVerses(
+      drawnBlocks,
+      drawn,
+      /** @type {Measurable} */ (/** @type {unknown} */ (page.current)),
+    );
   /** @param {number} y */
   const scrollTo = (y) => {
     frame.current.offset = Math.max(0, y);
@@ -112,7 +130,7 @@ function Page({ chapter, place, selection, header, onVersePress, onOfferKjv, onR
     >
       <View ref={page} collapsable={false} style={styles.page}>
         {header}
-        {blocks.map(({ kind, pieces }, index) => (
+        {drawnBlocks.map(({ kind, pieces }, index) => (
           <TextBlock
             key={index}
             drawn={drawn[index]}

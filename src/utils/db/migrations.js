@@ -2,7 +2,7 @@
 import { DAMAGED, JournalError } from '../journal/failure.js';
 
 const APPLICATION_ID = 0x534e4a31;
-// Checking every page takes longer than starting the app, past about a thousand entries.
+// Checking every page takes longer than starting the app, past a few hundred entries.
 const CHECK_WHOLE_UP_TO_PAGES = 1000;
 
 const STAMPS =
