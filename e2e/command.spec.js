@@ -1,0 +1,26 @@
+import { spawnSync } from 'node:child_process';
+import { expect, test } from '@playwright/test';
+
+const run = (...args) =>
+  spawnSync(process.execPath, ['bin/sermon-notes-journal.js', ...args], {
+    encoding: 'utf8',
+    timeout: 20000,
+  });
+
+test('the command explains itself, and names what is wrong', ({ baseURL }) => {
+  expect(run('--help')).toMatchObject({ status: 0, stdout: expect.stringContaining('--port') });
+  for (const [args, cause] of [
+    [['--port', 'eighty'], 'must be a number'],
+    [['--host'], 'Unknown option'],
+    [['--port', new URL(baseURL).port], 'is in use'],
+  ]) {
+    expect(run(...args)).toMatchObject({ status: 1, stderr: expect.stringContaining(cause) });
+  }
+});
+
+test('the command serves the app’s pages and none of the files beside it', async ({ request }) => {
+  for (const path of ['/bible/KJV/Rom.8.28', '/..%2fpackage.json']) {
+    expect(await (await request.get(path)).text()).toContain('<div id="root">');
+  }
+  expect((await request.get('/assets/missing.js')).status()).toBe(404);
+});
