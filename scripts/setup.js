@@ -1,6 +1,16 @@
 // Installs and builds whatever a checkout lacks. It imports no package until they are installed.
 import { spawnSync } from 'node:child_process';
-import { existsSync, readFileSync, readdirSync, statSync } from 'node:fs';
+import {
+  existsSync,
+  lstatSync,
+  mkdirSync,
+  readFileSync,
+  readdirSync,
+  realpathSync,
+  statSync,
+  unlinkSync,
+} from 'node:fs';
+import { join } from 'node:path';
 import { BIBLE_PATH, fromRoot } from './paths.js';
 
 const readJson = (path) => JSON.parse(readFileSync(fromRoot(path), 'utf8'));
@@ -23,6 +33,23 @@ function isBibleCurrent() {
   );
 }
 
+/**
+ * To prepare a git URL for a global install, npm installs its temporary clone globally, as a link,
+ * and then unpacks the real package through that link into a folder that it deletes.
+ */
+function undoGlobalLink() {
+  const { npm_config_global, npm_config_global_prefix, npm_package_name, _PACOTE_NO_PREPARE_ } =
+    process.env;
+  if (npm_config_global !== 'true' || !_PACOTE_NO_PREPARE_) return;
+  const lib = process.platform === 'win32' ? '' : 'lib';
+  const link = join(npm_config_global_prefix, lib, 'node_modules', npm_package_name);
+  if (!lstatSync(link, { throwIfNoEntry: false })?.isSymbolicLink()) return;
+  if (realpathSync(link) !== realpathSync(fromRoot(''))) return;
+  unlinkSync(link);
+  mkdirSync(link);
+}
+
+undoGlobalLink();
 if (!isInstalled()) {
   // The flags undo what `npm install --global` and `npm pack --dry-run` hand down to their scripts.
   const { status } = spawnSync(
