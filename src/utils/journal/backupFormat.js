@@ -8,7 +8,7 @@ import { ENTRY_TYPES, HIGHLIGHT_COLORS, LINK_SOURCES } from './records.js';
 
 const FORMAT = 'sermon-notes-journal';
 const VERSION = 1;
-export const MAX_BACKUP_MB = 150;
+const MAX_BACKUP_MB = 150;
 
 /** @param {Parameters<typeof lengthProblem>[0]} field */
 const text = (field) =>

@@ -5,7 +5,7 @@ import { formatDate, localDate } from './dates.js';
 import { counted, formatNumber } from './wording.js';
 
 export const MAX_TAGS = 10;
-export const MAX_LENGTH = {
+const MAX_LENGTH = {
   title: 120,
   body: 50000,
   speaker: 120,
@@ -72,7 +72,7 @@ export function addTags(current, typed) {
 }
 
 /** @param {string} sermonDate */
-export const defaultTitle = (sermonDate) => `Untitled note, ${formatDate(sermonDate)}`;
+const defaultTitle = (sermonDate) => `Untitled note, ${formatDate(sermonDate)}`;
 
 /** @type {(type: EntryType, passage?: Passage) => Draft} */
 export const blankDraft = (type, passage) => ({

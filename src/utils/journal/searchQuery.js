@@ -8,7 +8,7 @@ import { wordsOf } from './searchText.js';
  * @typedef {{terms: Term[], references: {passage: Passage, words: string[]}[]}} Search
  */
 
-export const MAX_QUERY_LENGTH = 300;
+const MAX_QUERY_LENGTH = 300;
 
 /** @param {string} query */
 export const queryProblem = (query) =>
