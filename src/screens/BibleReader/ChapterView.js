@@ -2,15 +2,7 @@
 /** @import { Passage } from '../../utils/scripture/numbering.js' */
 /** @import { Measurable } from './verseGeometry.js' */
 import debounce from 'lodash/debounce.js';
-import {
-  useDeferredValue,
-  useEffect,
-  useImperativeHandle,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { toBlocks } from '../../utils/scripture/bibleLines.js';
 import { passageCovers } from '../../utils/scripture/passage.js';
@@ -39,11 +31,16 @@ const SETTLED_MS = 250;
 function Page({ chapter, place, selection, header, onVersePress, onOfferKjv, onRead, ref }) {
   const { translation, first } = chapter.passage;
   const blocks = useMemo(() => toBlocks(chapter.lines), [chapter.lines]);
-  // A long chapter first draws as far as it will be scrolled, and the rest in the background.
+  // A long chapter first draws as far as it will be scrolled, and the rest a frame later.
   const firstCount =
     blocks.findIndex(({ pieces }) => pieces.some(({ verse }) => verse === place.verse)) +
     BLOCKS_AHEAD;
-  const drawnBlocks = blocks.slice(0, Math.max(firstCount, useDeferredValue(blocks.length, 0)));
+  const [isWhole, setIsWhole] = useState(firstCount >= blocks.length);
+  useEffect(() => {
+    const request = requestAnimationFrame(() => setIsWhole(true));
+    return () => cancelAnimationFrame(request);
+  }, []);
+  const drawnBlocks = isWhole ? blocks : blocks.slice(0, firstCount);
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const page = useRef(/** @type {View | null} */ (null));
   const [drawn] = useState(() => blocks.map(() => ({})));
