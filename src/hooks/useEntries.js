@@ -1,7 +1,7 @@
-/** @import { Failure } from '../utils/journal/failure.js' */
 /** @import { EntryFilter } from '../utils/journal/records.js' */
 import { useEffect, useMemo } from 'react';
 import { entriesApi } from '../redux/entriesApi.js';
+import { troubleOf } from './queryTrouble.js';
 import { useToday } from './useToday.js';
 
 /**
@@ -9,21 +9,20 @@ import { useToday } from './useToday.js';
  * @param {EntryFilter} filter
  */
 export function useEntryList(filter) {
-  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } =
+  const { data, hasNextPage, isFetching, fetchNextPage, ...query } =
     entriesApi.useEntryPagesInfiniteQuery(filter);
   return {
     entries: useMemo(() => data?.pages.flatMap((page) => page.entries), [data]),
     /** The filter that these entries answer. */
     filter: data?.pages[0]?.filter,
-    failure: /** @type {Failure | undefined} */ (error),
-    retry: refetch,
+    ...troubleOf(query),
     loadMore: () => hasNextPage && !isFetching && fetchNextPage(),
   };
 }
 
 export function useRecentEntries() {
-  const { data, error, refetch } = entriesApi.useRecentEntriesQuery(undefined);
-  return { entries: data, failure: /** @type {Failure | undefined} */ (error), retry: refetch };
+  const { data, ...query } = entriesApi.useRecentEntriesQuery(undefined);
+  return { entries: data, ...troubleOf(query) };
 }
 
 /** @param {'tag' | 'speaker' | 'church'} field */

@@ -13,7 +13,7 @@ import { useSavePlace } from '../../hooks/useReadingPosition.js';
 import { useDefaultTranslation } from '../../hooks/useSettings.js';
 import { convertVerse } from '../../utils/scripture/numbering.js';
 import { chapterPassage, passageCovers, versePassage } from '../../utils/scripture/passage.js';
-import { carryOver, toggleVerse } from '../../utils/scripture/selection.js';
+import { carryOver, selectionOn, toggleVerse } from '../../utils/scripture/selection.js';
 import { ChapterNotes } from './ChapterNotes.js';
 import { ChapterView } from './ChapterView.js';
 import { MarksSheet } from './MarksSheet.js';
@@ -44,11 +44,7 @@ export function Reader({ params, onChange, onBack, lastPlace }) {
   }, [firstParams, lastPlace, params]);
   const translation = place?.chapter.translation ?? defaultTranslation;
   const { chapter, failure, retry } = useChapter(place?.chapter);
-  const isOnPage =
-    tapped?.translation === translation &&
-    place &&
-    passageCovers(place.chapter, translation, tapped.first);
-  const selection = isOnPage ? tapped : undefined;
+  const selection = place && selectionOn(tapped, place.chapter);
 
   const onRead = useCallback(
     (/** @type {number} */ verse) => savePlace({ translation, verse }),
@@ -84,15 +80,9 @@ export function Reader({ params, onChange, onBack, lastPlace }) {
 
   const onVersePress = useCallback(
     (/** @type {number} */ verse) =>
-      setTapped((last) => {
-        const isHere =
-          last && passageCovers(chapterPassage(translation, verse), last.translation, last.first);
-        return toggleVerse(
-          isHere && last.translation === translation ? last : undefined,
-          translation,
-          verse,
-        );
-      }),
+      setTapped((last) =>
+        toggleVerse(selectionOn(last, chapterPassage(translation, verse)), translation, verse),
+      ),
     [translation],
   );
   const onOfferKjv = useCallback(

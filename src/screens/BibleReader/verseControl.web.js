@@ -1,6 +1,11 @@
 /** @type {Record<string, number>} */
 const STEPS = { ArrowRight: 1, ArrowDown: 1, ArrowLeft: -1, ArrowUp: -1 };
 
+/** One for each verse, in order. @param {HTMLElement} page */
+export const verseControlsIn = (page) => [
+  ...page.querySelectorAll('[data-testid^="verse-"][tabindex]'),
+];
+
 /**
  * A button cannot wrap like text, so a verse is a checkbox. The chapter is one tab stop, and the
  * arrow keys move through it.
@@ -16,7 +21,7 @@ export const verseControl = ({ isSelected, isTabStop, isLink, onPress }) =>
       if (event.key === ' ' || event.key === 'Enter') onPress();
       else if (event.key in STEPS) {
         const page = /** @type {HTMLElement} */ (event.currentTarget.closest('main'));
-        const verses = [...page.querySelectorAll('[data-testid^="verse-"][tabindex]')];
+        const verses = verseControlsIn(page);
         /** @type {HTMLElement | undefined} */ (
           verses[verses.indexOf(event.currentTarget) + STEPS[event.key]]
         )?.focus();

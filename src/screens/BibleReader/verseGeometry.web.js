@@ -1,10 +1,10 @@
+import { verseControlsIn } from './verseControl.web.js';
+
 /** @type {typeof import('./verseGeometry.js').measureVerses} */
 export const measureVerses = (blocks, _drawn, page) => {
   const pageTop = page.getBoundingClientRect().top;
   const verses = blocks.flatMap(({ pieces }) => pieces.filter((piece) => piece.opensVerse));
-  const openings = /** @type {HTMLElement} */ (page).querySelectorAll(
-    '[data-testid^="verse-"][tabindex]',
-  );
+  const openings = verseControlsIn(/** @type {HTMLElement} */ (page));
   return new Map(
     verses.map(({ verse }, index) => [
       verse,

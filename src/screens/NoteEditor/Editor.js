@@ -43,7 +43,8 @@ export function Editor({ opened }) {
   useEffect(() => {
     if (autosave.isStored) navigation.setParams(/** @type {never} */ ({ id }));
   }, [autosave.isStored, id, navigation]);
-  useFocusEffect(useCallback(() => body.current?.focus(), []));
+  const focusBody = useCallback(() => body.current?.focus(), []);
+  useFocusEffect(focusBody);
 
   const onChangeText = useCallback(
     (/** @type {string} */ text) => form.setValue('body', text),
@@ -58,7 +59,6 @@ export function Editor({ opened }) {
   );
   const openDetails = useCallback(() => setSheet('details'), []);
   const openPicker = useCallback(() => setSheet('picker'), []);
-  const focusBody = useCallback(() => body.current?.focus(), []);
 
   const insertBelowCursor = useCallback(
     (/** @type {string} */ quotation) => {

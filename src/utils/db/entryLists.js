@@ -40,8 +40,12 @@ const phrase = ({ words, isPrefix }) => `"${words.join(' ')}"${isPrefix ? '*' : 
 
 /** "John 3:16" is also the tail of "1 John 3:16". @param {string[]} words */
 const citedAs = (words) => {
-  const numbered = ORDINALS.map((ordinal) => `"${ordinal} ${words.join(' ')}"`).join(' OR ');
-  return `"${words.join(' ')}"${/^j(oh?|h?n|ohn)\d*$/.test(words[0]) ? ` NOT (${numbered})` : ''}`;
+  const cited = phrase({ words, isPrefix: false });
+  if (!/^j(oh?|h?n|ohn)\d*$/.test(words[0])) return cited;
+  const numbered = ORDINALS.map((ordinal) =>
+    phrase({ words: [ordinal, ...words], isPrefix: false }),
+  );
+  return `${cited} NOT (${numbered.join(' OR ')})`;
 };
 
 /**

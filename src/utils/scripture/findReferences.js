@@ -53,11 +53,12 @@ function readBook(word, before) {
 function isBelievable(ambiguity, { word, lead, after, opening, saysChapter }) {
   const { chapter, verse = 0 } = opening.point;
   const isCapitalised = /^[A-Z]/.test(word);
+  const readsAsTime = chapter <= 12 && verse >= 10 && verse % 5 === 0;
   if (ambiguity === 'book' || (saysChapter && ambiguity !== 'grammar')) return true;
   if (ambiguity === 'grammar') {
-    return isCapitalised && opening.isPair && !(chapter <= 12 && verse >= 10 && verse % 5 === 0);
+    return isCapitalised && opening.isPair && !readsAsTime;
   }
-  const couldBeClock = !opening.isPair || (chapter <= 12 && verse % 5 === 0 && verse >= 10);
+  const couldBeClock = !opening.isPair || readsAsTime;
   if ((couldBeClock && endsWithSocialCue(lead)) || startsClockRange(after)) return false;
   if (opening.isPair) return !(couldBeClock && startsDay(after));
   if (ambiguity === 'scrap' || startsCount(after)) return false;

@@ -26,3 +26,13 @@ export const carryOver = (passage, to, shownVerse) => {
     ? { translation: to, first: verses[0], last: verses[verses.length - 1] }
     : undefined;
 };
+
+/**
+ * A selection counts only on the page where it was made.
+ * @type {(selection: Passage | undefined, chapter: Passage) => Passage | undefined}
+ */
+export const selectionOn = (selection, chapter) =>
+  selection?.translation === chapter.translation &&
+  passageCovers(chapter, chapter.translation, selection.first)
+    ? selection
+    : undefined;
