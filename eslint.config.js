@@ -1,7 +1,7 @@
 import reactNative from '@react-native/eslint-config/flat';
 import globals from 'globals';
 
-const PURE_UTILS = ['scripture', 'journal', 'theme'];
+const PURE_UTILS = ['scripture', 'journal', 'theme', 'editor', 'search', 'backup'];
 const FOLDERS = [
   'navigation',
   'screens',

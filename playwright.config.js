@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/chromium.js';
 
-const PORT = 4317;
+const PORT = Number(process.env.TEST_PORT ?? 4317);
 
 export default defineConfig({
   testDir: 'e2e',

@@ -3,7 +3,7 @@ import { betterSqliteDriver } from '../src/utils/db/drivers/betterSqlite.js';
 import { openJournal } from '../src/utils/db/journal.js';
 import { blankDraft } from '../src/utils/journal/entry.js';
 import { currentLinks } from '../src/utils/journal/links.js';
-import { createNoteScanner } from '../src/utils/journal/typedReferences.js';
+import { createNoteScanner } from '../src/utils/editor/typedReferences.js';
 
 /** A journal on real SQLite, with a few shortcuts for tests. */
 export async function testJournal(path = ':memory:') {

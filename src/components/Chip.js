@@ -1,7 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { RADIUS, SPACE } from '../utils/theme/tokens.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './Button.js';
+import { WrappingRow } from './ControlRows.js';
 import { Touchable } from './Touchable.js';
 import { CloseIcon } from './icons.js';
 import { themedStyles } from './theme.js';
@@ -50,9 +51,8 @@ export function RemovableChip({ label, onPress, onRemove }) {
  * @param {{label: string, options: readonly T[], value: T, onChange: (value: T) => unknown, nameOf?: (value: T) => string}} props
  */
 export function Choice({ label, options, value, onChange, nameOf = String }) {
-  const styles = useStyles();
   return (
-    <View role="group" aria-label={label} style={styles.wrapping}>
+    <WrappingRow role="group" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option}
@@ -61,25 +61,7 @@ export function Choice({ label, options, value, onChange, nameOf = String }) {
           onPress={() => onChange(option)}
         />
       ))}
-    </View>
-  );
-}
-
-/** Controls that flow onto further lines. @param {{children: import('react').ReactNode}} props */
-export const WrappingRow = ({ children }) => <View style={useStyles().wrapping}>{children}</View>;
-
-/** Controls on one line that scrolls. @param {import('react-native').ScrollViewProps & {ref?: import('react').Ref<ScrollView>}} props */
-export function ScrollingRow(props) {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrolling}
-      {...props}
-    />
+    </WrappingRow>
   );
 }
 
@@ -101,13 +83,4 @@ const useStyles = themedStyles(({ colors }) => ({
     maxWidth: '100%',
   },
   removableLabel: { paddingLeft: SPACE.lg, flexShrink: 1 },
-  wrapping: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    maxWidth: '100%',
-  },
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  scrolling: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
 }));

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Platform } from 'react-native';
 import { formatDate, localDate, toLocalNoon } from '../utils/journal/dates.js';
 import { Button } from './Button.js';
-import { WrappingRow } from './Chip.js';
+import { WrappingRow } from './ControlRows.js';
 import { Field } from './Field.js';
 import { useTheme } from './theme.js';
 

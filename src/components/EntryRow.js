@@ -1,4 +1,4 @@
-/** @import { Matcher } from '../utils/journal/excerpt.js' */
+/** @import { Matcher } from '../utils/search/excerpt.js' */
 /** @import { EntrySummary } from '../utils/journal/records.js' */
 import capitalize from 'lodash/capitalize.js';
 import { memo } from 'react';

@@ -1,12 +1,11 @@
 /** @import { Draft } from '../utils/journal/records.js' */
-/** @import { QueueStatus } from '../utils/journal/saveQueue.js' */
+/** @import { QueueStatus } from '../utils/editor/saveQueue.js' */
 /** @import { OpenedDraft } from './useOpenedDraft.js' */
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { entriesApi, entriesChanged } from '../redux/entriesApi.js';
-import { onBackground, parkDraft, unparkDraft, warnBeforeClosing } from '../utils/device/lifecycle';
-import { createNoteSaver } from '../utils/journal/noteSaver.js';
-import { useAppDispatch } from './useStore.js';
+import { createNoteSaver } from '../utils/editor/noteSaver.js';
+import { useAppDispatch, useServices } from './useStore.js';
 
 /** @type {(status: QueueStatus, isOverLimit: boolean, isStored: boolean) => 'failed' | 'overLimit' | 'saving' | 'saved' | 'blank'} */
 const stateOf = (status, isOverLimit, isStored) => {
@@ -20,10 +19,11 @@ const stateOf = (status, isOverLimit, isStored) => {
  * Stores the form as it changes, and says truthfully how far that has got.
  * @param {import('react-hook-form').UseFormReturn<Draft>} form
  * @param {OpenedDraft} opened
- * @param {import('../utils/journal/typedReferences.js').NoteScanner} scanner
+ * @param {import('../utils/editor/typedReferences.js').NoteScanner} scanner
  */
 export function useAutosave(form, { draft, origin }, scanner) {
   const dispatch = useAppDispatch();
+  const { lifecycle, parking } = useServices();
   const [status, setStatus] = useState(
     /** @type {QueueStatus} */ ({ state: origin === 'parked' ? 'pending' : 'clean' }),
   );
@@ -40,7 +40,7 @@ export function useAutosave(form, { draft, origin }, scanner) {
         areListsStale.current = true;
         setIsStored(true);
       },
-      parking: { park: parkDraft, unpark: unparkDraft },
+      parking: { park: (latest) => parking.park({ draft: latest }), unpark: parking.unpark },
       onStatus: setStatus,
       onLimits: setLimitProblems,
     }),
@@ -54,7 +54,7 @@ export function useAutosave(form, { draft, origin }, scanner) {
       form.subscribe({ formState: { values: true }, callback: ({ values }) => saver.take(values) }),
     [form, saver],
   );
-  useEffect(() => onBackground(saver.suspend), [saver]);
+  useEffect(() => lifecycle.onBackground(saver.suspend), [lifecycle, saver]);
   // Runs on leaving the screen, and on unmounting for any reason, a render error included.
   useFocusEffect(
     useCallback(
@@ -70,7 +70,10 @@ export function useAutosave(form, { draft, origin }, scanner) {
   const problems =
     status.state === 'failed' ? [status.failure.message, ...limitProblems] : limitProblems;
   const hasProblem = problems.length > 0;
-  useEffect(() => (hasProblem ? warnBeforeClosing() : undefined), [hasProblem]);
+  useEffect(
+    () => (hasProblem ? lifecycle.warnBeforeClosing() : undefined),
+    [hasProblem, lifecycle],
+  );
 
   const { flush, readyToLeave, close } = saver;
   return {

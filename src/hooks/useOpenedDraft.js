@@ -2,10 +2,9 @@
 /** @import { Draft } from '../utils/journal/records.js' */
 import { useEffect, useState } from 'react';
 import { readDraft } from '../redux/entriesApi.js';
-import { parkedDrafts } from '../utils/device/lifecycle';
 import { blankDraft, withoutDefaultTitle } from '../utils/journal/entry.js';
 import { describeFailure } from '../utils/journal/failure.js';
-import { useAppDispatch } from './useStore.js';
+import { useAppDispatch, useServices } from './useStore.js';
 
 /**
  * `origin` says whether the draft is blank, as stored, or left over from a save that never landed.
@@ -19,12 +18,13 @@ import { useAppDispatch } from './useStore.js';
  */
 export function useOpenedDraft({ id, type = 'sermon', passage }) {
   const dispatch = useAppDispatch();
+  const { parking } = useServices();
   const [storedId] = useState(id);
   const [result, setResult] = useState(
     /** @returns {ReturnType<typeof useOpenedDraft>} */
     () => {
       if (!id) return { opened: { draft: blankDraft(type, passage), origin: 'new' } };
-      const draft = parkedDrafts().find((each) => each.id === id);
+      const draft = parking.all().find((each) => each.draft.id === id)?.draft;
       return { opened: draft && { draft, origin: 'parked' } };
     },
   );

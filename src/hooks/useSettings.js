@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { settingsApi } from '../redux/settingsSlice.js';
-import { applyTheme } from '../utils/device/appearance';
-import { useAppSelector } from './useStore.js';
+import { useAppSelector, useServices } from './useStore.js';
 
 export const useSettings = () => useAppSelector((state) => state.settings);
 
@@ -12,5 +11,6 @@ export const useChangeSettings = () => settingsApi.useChangeSettingsMutation()[0
 /** Keeps what the system draws in step with the chosen theme. */
 export function useDeviceTheme() {
   const { theme } = useSettings();
-  useEffect(() => applyTheme(theme), [theme]);
+  const { applyTheme } = useServices();
+  useEffect(() => applyTheme(theme), [applyTheme, theme]);
 }

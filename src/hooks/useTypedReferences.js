@@ -11,7 +11,7 @@ const LONGEST_WAIT_MS = 500;
 /**
  * A note's passage chips, and the one on the cursor's line, worked out between keystrokes.
  * @param {import('react-hook-form').UseFormReturn<Draft>} form
- * @param {import('../utils/journal/typedReferences.js').NoteScanner} scanner
+ * @param {import('../utils/editor/typedReferences.js').NoteScanner} scanner
  * @param {import('react').RefObject<number>} cursor
  */
 export function useTypedReferences(form, scanner, cursor) {

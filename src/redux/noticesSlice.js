@@ -1,7 +1,7 @@
 /** @import { Failure } from '../utils/journal/failure.js' */
 import { createSlice, isRejectedWithValue } from '@reduxjs/toolkit';
 
-/** @typedef {{message: string, isError?: boolean}} Notice */
+/** @typedef {{message: string, isError?: boolean, undo?: () => unknown}} Notice */
 
 // The editor reports its own saves, and the other two are retried without the user having asked.
 const QUIET_ENDPOINTS = ['saveDraft', 'savePosition', 'purge'];

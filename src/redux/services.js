@@ -1,9 +1,6 @@
 /**
- * What the store is handed when it is built.
- * @typedef {object} Services
- * @property {import('../utils/db/journal.js').Journal} journal
- * @property {import('../utils/db/bible.js').Bible} bible
- * @property {typeof import('../utils/device/files.js')} files
+ * What the store is handed when it is built: the app's only way to the databases and the device.
+ * @typedef {Awaited<ReturnType<typeof import('../utils/device/startup.js').startUp>>['services']} Services
  */
 
 /**
@@ -11,4 +8,5 @@
  * @typedef {(dispatch: import('@reduxjs/toolkit').ThunkDispatch<any, Services, import('@reduxjs/toolkit').UnknownAction>, getState: () => any, services: Services) => Result} Thunk
  */
 
-export {};
+/** @type {Thunk<Services>} */
+export const getServices = (_dispatch, _getState, services) => services;

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { api } from './api.js';
 import { noticesSlice } from './noticesSlice.js';
+import { outsideChangesSlice } from './outsideChangesSlice.js';
 import { settingsSlice } from './settingsSlice.js';
 import { transferSlice } from './transferSlice.js';
 
@@ -14,6 +15,7 @@ export const createStore = (services, settings) =>
       api: api.reducer,
       settings: settingsSlice.reducer,
       notices: noticesSlice.reducer,
+      outsideChanges: outsideChangesSlice.reducer,
       transfer: transferSlice.reducer,
     },
     preloadedState: { settings },

@@ -1,12 +1,12 @@
 // Back up, Restore and Export: one job at a time, with its progress and its report.
 /** @import { Services, Thunk } from './services.js' */
 import { createSlice } from '@reduxjs/toolkit';
-import { checkBackupFits, checkBackupSize, parseBackup } from '../utils/journal/backupFormat.js';
+import { checkBackupFits, checkBackupSize, parseBackup } from '../utils/backup/backupFormat.js';
 import { localDate, timestamp } from '../utils/journal/dates.js';
 import { JournalError, describeFailure } from '../utils/journal/failure.js';
 import { restoreReport } from '../utils/journal/merge.js';
 import { counted } from '../utils/journal/wording.js';
-import { api } from './api.js';
+import { journalChanged } from './outsideChangesSlice.js';
 import { settingsApi } from './settingsSlice.js';
 
 /**
@@ -87,6 +87,6 @@ export const restore = job('Restoring', async ({ journal, files, dispatch, onPro
   if (!file) return false;
   checkBackupSize(file.size);
   const counts = await journal.restore(parseBackup(await file.readText()), onProgress);
-  dispatch(api.util.invalidateTags(['Entries', 'Marks']));
+  dispatch(journalChanged());
   return restoreReport(counts);
 });

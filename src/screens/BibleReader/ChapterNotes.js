@@ -2,7 +2,7 @@
 /** @import { Passage } from '../../utils/scripture/numbering.js' */
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
-import { WrappingRow } from '../../components/Chip.js';
+import { WrappingRow } from '../../components/ControlRows.js';
 import { EntryList } from '../../components/EntryList.js';
 import { EntryRow } from '../../components/EntryRow.js';
 import { Sheet } from '../../components/Sheet.js';

@@ -1,6 +1,6 @@
 /** @import { HighlightColor } from '../../utils/journal/records.js' */
 import { IconButton } from '../../components/Button.js';
-import { WrappingRow } from '../../components/Chip.js';
+import { WrappingRow } from '../../components/ControlRows.js';
 import { Touchable } from '../../components/Touchable.js';
 import { CheckIcon, EraserIcon } from '../../components/icons.js';
 import { themedStyles, useTheme } from '../../components/theme.js';

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SectionHeading } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
-import { WrappingRow } from '../../components/Chip.js';
+import { WrappingRow } from '../../components/ControlRows.js';
 import { EntryList } from '../../components/EntryList.js';
 import { EntryRow } from '../../components/EntryRow.js';
 import { Gutter } from '../../components/Screen.js';

@@ -1,7 +1,8 @@
 /** @import { EntryFilter } from '../../utils/journal/records.js' */
 import capitalize from 'lodash/capitalize.js';
 import { memo } from 'react';
-import { Chip, ScrollingRow } from '../../components/Chip.js';
+import { Chip } from '../../components/Chip.js';
+import { ScrollingRow } from '../../components/ControlRows.js';
 import { useLabels } from '../../hooks/useEntries.js';
 import { ENTRY_TYPES } from '../../utils/journal/records.js';
 

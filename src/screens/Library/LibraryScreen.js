@@ -8,8 +8,8 @@ import { Screen, ScreenTitle } from '../../components/Screen.js';
 import { useAppNavigation } from '../../hooks/useAppNavigation.js';
 import { useEntryList, useRecentEntries } from '../../hooks/useEntries.js';
 import { useDefaultTranslation } from '../../hooks/useSettings.js';
-import { createMatcher } from '../../utils/journal/excerpt.js';
-import { parseSearch } from '../../utils/journal/searchQuery.js';
+import { createMatcher } from '../../utils/search/excerpt.js';
+import { parseSearch } from '../../utils/search/searchQuery.js';
 import { FilterChips } from './FilterChips.js';
 import { SearchField } from './SearchField.js';
 

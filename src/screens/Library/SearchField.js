@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button.js';
 import { TextField } from '../../components/Field.js';
 import { CloseIcon } from '../../components/icons.js';
-import { queryProblem } from '../../utils/journal/searchQuery.js';
+import { queryProblem } from '../../utils/search/searchQuery.js';
 import { SPACE, TARGET } from '../../utils/theme/tokens.js';
 
 /** @param {{query: string, onChange: (query: string) => void}} props */

@@ -2,7 +2,7 @@
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
-import { WrappingRow } from '../../components/Chip.js';
+import { WrappingRow } from '../../components/ControlRows.js';
 import { LeftIcon } from '../../components/icons.js';
 import { themedStyles } from '../../components/theme.js';
 import { RADIUS, SPACE } from '../../utils/theme/tokens.js';

@@ -1,6 +1,7 @@
-import { Chip, WrappingRow } from '../../components/Chip.js';
+import { Chip } from '../../components/Chip.js';
+import { WrappingRow } from '../../components/ControlRows.js';
 import { useLabels } from '../../hooks/useEntries.js';
-import { fold } from '../../utils/journal/searchText.js';
+import { fold } from '../../utils/search/searchText.js';
 
 const MOST_SHOWN = 4;
 

@@ -1,4 +1,5 @@
-import { RemovableChip, WrappingRow } from '../../components/Chip.js';
+import { RemovableChip } from '../../components/Chip.js';
+import { WrappingRow } from '../../components/ControlRows.js';
 import { TextField } from '../../components/Field.js';
 import { Suggestions } from './Suggestions.js';
 

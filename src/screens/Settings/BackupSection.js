@@ -1,6 +1,6 @@
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
-import { WrappingRow } from '../../components/Chip.js';
+import { WrappingRow } from '../../components/ControlRows.js';
 import { Progress } from '../../components/Progress.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useTransfer } from '../../hooks/useTransfer.js';

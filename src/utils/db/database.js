@@ -1,4 +1,5 @@
 import { DAMAGED, JournalError, describeFailure } from '../journal/failure.js';
+import { storageError } from './storageError.js';
 
 /**
  * @typedef {string | number | null} Value
@@ -24,10 +25,13 @@ export function createDatabase(driver) {
   let queue = Promise.resolve();
   let isDamaged = false;
 
+  /** @type {Driver['run']} */
+  const run = (statements) =>
+    driver.run(statements).catch((error) => Promise.reject(storageError(error)));
   /** @type {Connection} */
   const direct = {
-    query: async (sql, params) => (await driver.run([[sql, params]]))[0],
-    batch: (statements) => driver.run(statements),
+    query: async (sql, params) => (await run([[sql, params]]))[0],
+    batch: run,
   };
 
   /** @template T @param {() => Promise<T>} work */
@@ -57,7 +61,7 @@ export function createDatabase(driver) {
     query: (sql, params) => enqueue(() => direct.query(sql, params)),
     /** All or nothing. @type {Connection['batch']} */
     batch: (statements) =>
-      write(async () => (await driver.run([['BEGIN'], ...statements, ['COMMIT']])).slice(1, -1)),
+      write(async () => (await run([['BEGIN'], ...statements, ['COMMIT']])).slice(1, -1)),
     /** @template T @param {(connection: Connection) => Promise<T>} work */
     transaction: (work) =>
       write(async () => {

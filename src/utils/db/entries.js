@@ -3,7 +3,7 @@
 import groupBy from 'lodash/groupBy.js';
 import { localDate, timestamp } from '../journal/dates.js';
 import { storedFields } from '../journal/entry.js';
-import { fold } from '../journal/searchText.js';
+import { fold } from '../search/searchText.js';
 import { ENTRIES, KEY_OF_ENTRY, LINKS, LIST, newStamps } from './tables.js';
 
 /**

@@ -1,10 +1,10 @@
 /** @import { EntryFilter, EntrySummary } from '../journal/records.js' */
-/** @import { Search, Term } from '../journal/searchQuery.js' */
+/** @import { Search, Term } from '../search/searchQuery.js' */
 /** @import { Passage } from '../scripture/numbering.js' */
 /** @import { Database, Value } from './database.js' */
 import { purgeCutoff } from '../journal/dates.js';
-import { EXCERPT_LENGTH, createMatcher, firstLine, matchingExcerpt } from '../journal/excerpt.js';
-import { parseSearch } from '../journal/searchQuery.js';
+import { EXCERPT_LENGTH, createMatcher, firstLine, matchingExcerpt } from '../search/excerpt.js';
+import { parseSearch } from '../search/searchQuery.js';
 import { TRANSLATIONS, spansIn, verseId, verseParts } from '../scripture/numbering.js';
 
 /** @typedef {[sql: string, ...params: Value[]]} Clause */

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import cases from '../../../test/cases/search.json';
 import { checkIntegrity, testJournal } from '../../../test/journal.js';
-import { parseBackup } from '../journal/backupFormat.js';
-import { createMatcher } from '../journal/excerpt.js';
-import { parseSearch } from '../journal/searchQuery.js';
+import { parseBackup } from '../backup/backupFormat.js';
+import { createMatcher } from '../search/excerpt.js';
+import { parseSearch } from '../search/searchQuery.js';
 import { fromOsis } from '../scripture/passage.js';
 
 const MORE_CASES = [

@@ -1,5 +1,5 @@
 /** @import { Driver } from './database.js' */
-import { journalCopies } from './copies.js';
+import { journalExports } from './exporting.js';
 import { createDatabase } from './database.js';
 import { entryStore } from './entries.js';
 import { entryLists } from './entryLists.js';
@@ -20,7 +20,7 @@ export async function openJournal(driver) {
     ...entryLists(db),
     ...markStore(db),
     ...settingsStore(db),
-    ...journalCopies(db),
+    ...journalExports(db),
     ...journalRestore(db),
     ...journalPurge(db),
   };

@@ -1,11 +1,11 @@
 /** @import { RestoreCounts } from '../journal/merge.js' */
 /** @import { Entry, Records } from '../journal/records.js' */
-/** @import { OnProgress } from './copies.js' */
+/** @import { OnProgress } from './exporting.js' */
 /** @import { Connection, Database, Statement } from './database.js' */
 import chunk from 'lodash/chunk.js';
 import { timestamp } from '../journal/dates.js';
 import { distinctBookmark, mergeEntry, mergeRecord } from '../journal/merge.js';
-import { ENTRIES_PER_STEP, readAllMarks } from './copies.js';
+import { ENTRIES_PER_STEP, readAllMarks } from './exporting.js';
 import { putEntry, readEntries } from './entries.js';
 import { kjvVerseOf, putHighlight, putReadingPosition } from './marks.js';
 import { BOOKMARKS, LINKS } from './tables.js';

@@ -1,4 +1,3 @@
-/** @import { Draft } from '../journal/records.js' */
 import { AppState } from 'react-native';
 
 /** @type {(wanted: boolean) => (listener: () => void) => () => void} */
@@ -12,13 +11,5 @@ const onActive = (wanted) => (listener) => {
 export const onBackground = onActive(false);
 export const onForeground = onActive(true);
 
-// A phone lets a write finish after the app leaves the screen, and never asks before closing it.
-
-/** @type {(draft: Draft) => void} */
-export const parkDraft = () => {};
-/** @type {(id: string) => void} */
-export const unparkDraft = () => {};
-/** @type {() => Draft[]} */
-export const parkedDrafts = () => [];
-/** @type {() => () => void} */
+/** A phone never asks before closing an app. @type {() => () => void} */
 export const warnBeforeClosing = () => () => {};

@@ -1,8 +1,8 @@
 import { fromOsis, toOsis } from '../scripture/passage.js';
 import { addTags, blankDraft, lengthProblem, withinLimits } from './entry.js';
-import { entryAsText } from './exportText.js';
+import { entryAsText } from '../backup/exportText.js';
 import { currentLinks, pickPassage, removePassage, shownLinks } from './links.js';
-import { createNoteScanner } from './typedReferences.js';
+import { createNoteScanner } from '../editor/typedReferences.js';
 
 test('a field over its limit keeps its last value, and the others are stored', () => {
   const last = { ...blankDraft('sermon'), title: 'fits' };

@@ -17,6 +17,7 @@
  *
  * @typedef {Passage & {source: typeof LINK_SOURCES[number]}} Link
  * @typedef {EntryFields & {id: string, links: Link[]}} Draft What the editor reads and saves.
+ * @typedef {{draft: Draft, base?: Draft}} Edit A draft with what it was made from.
  * @typedef {EntryFields & Stamps & {links: (Link & Stamps)[]}} Entry
  *
  * @typedef {typeof HIGHLIGHT_COLORS[number]} HighlightColor

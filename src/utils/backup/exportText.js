@@ -1,9 +1,9 @@
-/** @import { Draft } from './records.js' */
+/** @import { Draft } from '../journal/records.js' */
 import capitalize from 'lodash/capitalize.js';
 import { passageName } from '../scripture/passage.js';
-import { formatDate } from './dates.js';
-import { storedFields } from './entry.js';
-import { shownLinks } from './links.js';
+import { formatDate } from '../journal/dates.js';
+import { storedFields } from '../journal/entry.js';
+import { shownLinks } from '../journal/links.js';
 
 /** @param {Draft} draft */
 export function entryAsText(draft) {

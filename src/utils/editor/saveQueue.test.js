@@ -1,3 +1,5 @@
+import { JournalError, STORAGE_FULL } from '../journal/failure.js';
+
 // lodash keeps the clock that it finds on loading.
 jest.useFakeTimers();
 const { createSaveQueue } = require('./saveQueue.js');
@@ -46,7 +48,7 @@ test('a key pressed during a write keeps the status pending until it is stored t
 test('a failed write names its cause and is retried with the latest text', async () => {
   let isFull = true;
   const { note, queue, type, state } = setUp(async () => {
-    if (isFull) throw new Error('database or disk is full');
+    if (isFull) throw new JournalError(STORAGE_FULL, 'full');
   });
   type('a');
   expect(await queue.flush()).toBe(false);

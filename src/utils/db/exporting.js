@@ -2,9 +2,9 @@
 /** @import { Entry } from '../journal/records.js' */
 /** @import { Connection, Database } from './database.js' */
 import chunk from 'lodash/chunk.js';
-import { createBackupWriter } from '../journal/backupFormat.js';
+import { createBackupWriter } from '../backup/backupFormat.js';
 import { timestamp } from '../journal/dates.js';
-import { entriesAsText } from '../journal/exportText.js';
+import { entriesAsText } from '../backup/exportText.js';
 import { readEntries, toDraft } from './entries.js';
 import { BOOKMARKS, HIGHLIGHTS, READING_POSITION } from './tables.js';
 
@@ -42,7 +42,7 @@ export async function readAllMarks(connection) {
 }
 
 /** @param {Database} db */
-export const journalCopies = (db) => ({
+export const journalExports = (db) => ({
   /** @type {(onProgress: OnProgress) => Promise<Copy>} */
   writeBackup: (onProgress) =>
     db.snapshot(async (connection) => {

@@ -1,8 +1,8 @@
-/** @import { Draft } from './records.js' */
+/** @import { Draft } from '../journal/records.js' */
 /** @import { QueueStatus } from './saveQueue.js' */
 import isEqual from 'lodash/isEqual.js';
-import { withinLimits } from './entry.js';
-import { currentLinks } from './links.js';
+import { withinLimits } from '../journal/entry.js';
+import { currentLinks } from '../journal/links.js';
 import { createSaveQueue } from './saveQueue.js';
 
 /**

@@ -1,10 +1,10 @@
-/** @import { Entry, Records } from './records.js' */
+/** @import { Entry, Records } from '../journal/records.js' */
 import * as z from 'zod/mini';
 import { TRANSLATIONS, isNumbered } from '../scripture/numbering.js';
 import { passageExists } from '../scripture/passage.js';
-import { MAX_TAGS, lengthProblem } from './entry.js';
-import { JournalError } from './failure.js';
-import { ENTRY_TYPES, HIGHLIGHT_COLORS, LINK_SOURCES } from './records.js';
+import { MAX_TAGS, lengthProblem } from '../journal/entry.js';
+import { JournalError } from '../journal/failure.js';
+import { ENTRY_TYPES, HIGHLIGHT_COLORS, LINK_SOURCES } from '../journal/records.js';
 
 const FORMAT = 'sermon-notes-journal';
 const VERSION = 1;

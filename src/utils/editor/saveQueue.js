@@ -1,7 +1,7 @@
-/** @import { Failure } from './failure.js' */
+/** @import { Failure } from '../journal/failure.js' */
 import debounce from 'lodash/debounce.js';
 import isEqual from 'lodash/isEqual.js';
-import { describeFailure } from './failure.js';
+import { describeFailure } from '../journal/failure.js';
 
 /** @typedef {{state: 'clean' | 'pending'} | {state: 'failed', failure: Failure}} QueueStatus */
 

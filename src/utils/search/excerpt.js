@@ -1,4 +1,4 @@
-/** @import { EntryFields } from './records.js' */
+/** @import { EntryFields } from '../journal/records.js' */
 /** @import { Search } from './searchQuery.js' */
 import { findPassages } from '../scripture/findReferences.js';
 import { spansIn } from '../scripture/numbering.js';

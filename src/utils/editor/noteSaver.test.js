@@ -1,4 +1,4 @@
-import { blankDraft } from './entry.js';
+import { blankDraft } from '../journal/entry.js';
 import { createNoteSaver } from './noteSaver.js';
 import { createNoteScanner } from './typedReferences.js';
 
