@@ -63,10 +63,12 @@ for (const [name, driver] of Object.entries(DRIVERS)) {
       const raw = driver();
       const journal = await openJournal(raw);
       await journal.saveDraft({
-        ...blankDraft('study'),
-        title: 'Grace',
-        body: 'God’s timing',
-        tags: ['hope'],
+        draft: {
+          ...blankDraft('study'),
+          title: 'Grace',
+          body: 'God’s timing',
+          tags: ['hope'],
+        },
       });
       const rows = await journal.listEntries({ query: 'gods tim', tag: 'Hope' }, 50);
       assert.deepEqual(

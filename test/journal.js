@@ -1,4 +1,5 @@
 import Sqlite from 'better-sqlite3';
+import { parseBackup } from '../src/utils/backup/backupFormat.js';
 import { betterSqliteDriver } from '../src/utils/db/drivers/betterSqlite.js';
 import { openJournal } from '../src/utils/db/journal.js';
 import { blankDraft } from '../src/utils/journal/entry.js';
@@ -16,19 +17,31 @@ export async function testJournal(path = ':memory:') {
     async write(fields, translation = 'WEB') {
       const draft = { ...blankDraft('sermon'), ...fields };
       draft.links = currentLinks(draft.links, createNoteScanner(translation).passagesIn(draft));
-      await journal.saveDraft(draft);
+      await journal.saveDraft({ draft });
       return draft;
     },
     titles: async (filter = {}) =>
       (await journal.listEntries(filter, 1000)).map((entry) => entry.title),
-    backupText: async () => (await journal.writeBackup(() => {})).parts.join(''),
+    async backupText() {
+      const pieces = [];
+      await journal.writeBackup(
+        async (piece) => pieces.push(piece),
+        () => {},
+      );
+      return pieces.join('');
+    },
+    restoreText: async (text) => journal.restore(await parseBackup(text), () => {}),
   };
 }
 
-/** A backup's records, without the time it was made. */
+/** A backup's records in either version, whose links differ in having stamps. */
 export function recordsOf(backupText) {
-  const { exportedAt, ...records } = JSON.parse(backupText);
-  return records;
+  const { exportedAt, version, ...records } = JSON.parse(backupText);
+  const entries = records.entries.map((entry) => ({
+    ...entry,
+    links: entry.links.map(({ id, createdAt, updatedAt, deletedAt, ...link }) => link),
+  }));
+  return { ...records, entries };
 }
 
 export function checkIntegrity(sqlite) {

@@ -4,6 +4,7 @@ import capitalize from 'lodash/capitalize.js';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { formatDate } from '../utils/journal/dates.js';
+import { copyRemark } from '../utils/journal/wording.js';
 import { SPACE } from '../utils/theme/tokens.js';
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
@@ -57,6 +58,11 @@ export const EntryRow = memo(
             .filter(Boolean)
             .join(' · ')}
         </AppText>
+        {entry.originalTitle !== null && (
+          <AppText variant="caption" tone="accent" numberOfLines={1}>
+            {copyRemark(entry.originalTitle)}
+          </AppText>
+        )}
         {entry.excerpt !== '' && (
           <AppText variant="detail" tone="muted" numberOfLines={matcher ? 2 : 1}>
             <Marked text={entry.excerpt} matcher={matcher} />

@@ -1,16 +1,16 @@
-/** @import { Draft } from '../utils/journal/records.js' */
+/** @import { Content, Draft, Saved } from '../utils/journal/records.js' */
+/** @import { OpenedDraft } from '../utils/editor/noteSaver.js' */
 /** @import { QueueStatus } from '../utils/editor/saveQueue.js' */
-/** @import { OpenedDraft } from './useOpenedDraft.js' */
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { entriesApi, entriesChanged } from '../redux/entriesApi.js';
 import { createNoteSaver } from '../utils/editor/noteSaver.js';
-import { useAppDispatch, useServices } from './useStore.js';
+import { useNotify } from './useNotices.js';
+import { useAppDispatch, useOutsideChanges, useServices } from './useStore.js';
 
-/** @type {(status: QueueStatus, isOverLimit: boolean, isStored: boolean) => 'failed' | 'overLimit' | 'saving' | 'saved' | 'blank'} */
-const stateOf = (status, isOverLimit, isStored) => {
+/** @type {(status: QueueStatus, isStored: boolean) => 'failed' | 'saving' | 'saved' | 'blank'} */
+const stateOf = (status, isStored) => {
   if (status.state === 'failed') return 'failed';
-  if (isOverLimit) return 'overLimit';
   if (status.state === 'pending') return 'saving';
   return isStored ? 'saved' : 'blank';
 };
@@ -20,35 +20,52 @@ const stateOf = (status, isOverLimit, isStored) => {
  * @param {import('react-hook-form').UseFormReturn<Draft>} form
  * @param {OpenedDraft} opened
  * @param {import('../utils/editor/typedReferences.js').NoteScanner} scanner
+ * @param {(fields: Partial<Content>) => void} setFields
  */
-export function useAutosave(form, { draft, origin }, scanner) {
+export function useAutosave(form, opened, scanner, setFields) {
+  const { origin } = opened;
   const dispatch = useAppDispatch();
+  const notify = useNotify();
   const { lifecycle, parking } = useServices();
   const [status, setStatus] = useState(
     /** @type {QueueStatus} */ ({ state: origin === 'parked' ? 'pending' : 'clean' }),
   );
-  const [limitProblems, setLimitProblems] = useState(/** @type {string[]} */ ([]));
   const [isStored, setIsStored] = useState(origin !== 'new');
-  const areListsStale = useRef(false);
+  /** The last save that the lists have not seen. */
+  const unlisted = useRef(/** @type {Saved | undefined} */ (undefined));
 
   const [saver] = useState(() =>
     createNoteSaver({
-      draft,
+      opened,
       scanner,
-      async write(latest) {
-        await dispatch(entriesApi.endpoints.saveDraft.initiate(latest, { track: false })).unwrap();
-        areListsStale.current = true;
-        setIsStored(true);
+      async write(edit) {
+        const saved = await dispatch(
+          entriesApi.endpoints.saveDraft.initiate(edit, { track: false }),
+        ).unwrap();
+        unlisted.current = saved;
+        setIsStored(saved.draft?.deletedAt === null);
+        if (saved.copyId)
+          notify({
+            message:
+              'This note was also changed elsewhere. That version is in your Library as a copy.',
+          });
+        return saved;
       },
-      parking: { park: (latest) => parking.park({ draft: latest }), unpark: parking.unpark },
+      parking,
       onStatus: setStatus,
-      onLimits: setLimitProblems,
+      onMerged: setFields,
     }),
   );
 
   useEffect(() => {
-    if (origin === 'parked') saver.saveAsOpened();
+    if (origin === 'parked') saver.resave();
   }, [origin, saver]);
+  const outsideChanges = useOutsideChanges();
+  const seenChanges = useRef(outsideChanges);
+  useEffect(() => {
+    if (seenChanges.current !== outsideChanges && isStored) saver.resave();
+    seenChanges.current = outsideChanges;
+  }, [isStored, outsideChanges, saver]);
   useEffect(
     () =>
       form.subscribe({ formState: { values: true }, callback: ({ values }) => saver.take(values) }),
@@ -60,30 +77,21 @@ export function useAutosave(form, { draft, origin }, scanner) {
     useCallback(
       () => async () => {
         await saver.flush();
-        if (areListsStale.current) dispatch(entriesChanged());
-        areListsStale.current = false;
+        if (unlisted.current) dispatch(entriesChanged());
+        if (unlisted.current?.draft?.deletedAt)
+          notify({
+            message: 'That note was left empty, so its last words are in Recently deleted.',
+          });
+        unlisted.current = undefined;
       },
-      [dispatch, saver],
+      [dispatch, notify, saver],
     ),
   );
 
-  const problems =
-    status.state === 'failed' ? [status.failure.message, ...limitProblems] : limitProblems;
-  const hasProblem = problems.length > 0;
-  useEffect(
-    () => (hasProblem ? lifecycle.warnBeforeClosing() : undefined),
-    [hasProblem, lifecycle],
-  );
+  const failure = status.state === 'failed' ? status.failure : undefined;
+  useEffect(() => failure && lifecycle.warnBeforeClosing(), [failure, lifecycle]);
 
-  const { flush, readyToLeave, close } = saver;
-  return {
-    state: stateOf(status, limitProblems.length > 0, isStored),
-    problems,
-    isStored,
-    flush,
-    readyToLeave,
-    close,
-  };
+  return { state: stateOf(status, isStored), failure, isStored, saver };
 }
 
 /** @typedef {ReturnType<typeof useAutosave>} Autosave */

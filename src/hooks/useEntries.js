@@ -28,6 +28,9 @@ export function useRecentEntries() {
 /** @param {'tag' | 'speaker' | 'church'} field */
 export const useLabels = (field) => entriesApi.useLabelsQuery(field).data ?? [];
 
+/** Undefined while it loads. @param {string} id */
+export const useTitle = (id) => entriesApi.useTitleQuery(id).data;
+
 export const useSetDeleted = () => entriesApi.useSetDeletedMutation()[0];
 
 export const useSetAnswered = () => entriesApi.useSetAnsweredMutation()[0];

@@ -1,9 +1,17 @@
-/** @import { Draft } from '../utils/journal/records.js' */
+/** @import { Draft, Link } from '../utils/journal/records.js' */
+/** @import { Passage } from '../utils/scripture/numbering.js' */
 import debounce from 'lodash/debounce.js';
 import isEqual from 'lodash/isEqual.js';
 import { useEffect, useMemo, useState } from 'react';
-import { currentLinks, pickPassage, removePassage, shownLinks } from '../utils/journal/links.js';
-import { toOsis } from '../utils/scripture/passage.js';
+import {
+  currentLinks,
+  pickPassage,
+  putBack,
+  removePassage,
+  shownLinks,
+} from '../utils/journal/links.js';
+import { passageName, toOsis } from '../utils/scripture/passage.js';
+import { useNotify } from './useNotices.js';
 
 const PAUSE_MS = 120;
 const LONGEST_WAIT_MS = 500;
@@ -15,6 +23,7 @@ const LONGEST_WAIT_MS = 500;
  * @param {import('react').RefObject<number>} cursor
  */
 export function useTypedReferences(form, scanner, cursor) {
+  const notify = useNotify();
   const read = useMemo(
     () => () => {
       const values = form.getValues();
@@ -31,13 +40,20 @@ export function useTypedReferences(form, scanner, cursor) {
     () =>
       debounce(
         () => {
+          // A dismissal goes with its text, so that the verse links when it is typed again.
+          const values = form.getValues();
+          const current = currentLinks(values.links, scanner.passagesIn(values));
+          const kept = values.links.filter(
+            (link) => link.source !== 'dismissed' || current.some((each) => isEqual(each, link)),
+          );
+          if (kept.length < values.links.length) form.setValue('links', kept);
           const next = read();
           setReferences((shown) => (isEqual(shown, next) ? shown : next));
         },
         PAUSE_MS,
         { maxWait: LONGEST_WAIT_MS },
       ),
-    [read],
+    [form, read, scanner],
   );
   useEffect(() => {
     const stop = form.subscribe({ formState: { values: true }, callback: () => refresh() });
@@ -48,21 +64,26 @@ export function useTypedReferences(form, scanner, cursor) {
   }, [form, refresh]);
 
   const actions = useMemo(() => {
-    /** @param {Draft['links']} links */
-    const setLinks = (links) => {
-      form.setValue('links', links);
+    /** @type {<P extends Passage>(change: (links: Link[], passage: P, typed: Passage[]) => Link[], passage: P) => void} */
+    const apply = (change, passage) => {
+      const values = form.getValues();
+      form.setValue('links', change(values.links, passage, scanner.passagesIn(values)));
       refresh.flush();
     };
     return {
-      /** @param {import('../utils/scripture/numbering.js').Passage} passage */
-      pick: (passage) => setLinks(pickPassage(form.getValues('links'), passage)),
-      /** @param {import('../utils/scripture/numbering.js').Passage} passage */
-      remove: (passage) =>
-        setLinks(
-          removePassage(form.getValues('links'), passage, scanner.passagesIn(form.getValues())),
-        ),
+      /** @param {Passage} passage */
+      pick: (passage) => apply(pickPassage, passage),
+      /** @param {Link} link */
+      remove(link) {
+        apply(removePassage, link);
+        notify({
+          message: `Removed ${passageName(link)}`,
+          undo: () => apply(putBack, link),
+          isLocal: true,
+        });
+      },
     };
-  }, [form, refresh, scanner]);
+  }, [form, notify, refresh, scanner]);
 
   return { ...references, ...actions, refresh };
 }

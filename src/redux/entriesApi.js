@@ -1,5 +1,4 @@
-/** @import { Draft, EntryFilter } from '../utils/journal/records.js' */
-/** @import { Thunk } from './services.js' */
+/** @import { Edit, EntryFilter } from '../utils/journal/records.js' */
 import { api, calling } from './api.js';
 
 const PAGE_SIZE = 50;
@@ -38,7 +37,7 @@ export const entriesApi = api.injectEndpoints({
     }),
     // Invalidates nothing: the editor reports `entriesChanged` once, when it leaves the screen.
     saveDraft: build.mutation({
-      queryFn: calling(({ journal }, /** @type {Draft} */ draft) => journal.saveDraft(draft)),
+      queryFn: calling(({ journal }, /** @type {Edit} */ edit) => journal.saveDraft(edit)),
     }),
     setDeleted: build.mutation({
       queryFn: calling(({ journal }, /** @type {{id: string, isDeleted: boolean}} */ change) =>
@@ -47,9 +46,25 @@ export const entriesApi = api.injectEndpoints({
       invalidatesTags: ['Entries'],
     }),
     setAnswered: build.mutation({
-      queryFn: calling(({ journal }, /** @type {{id: string, isAnswered: boolean}} */ change) =>
-        journal.setAnswered(change),
+      queryFn: calling(
+        ({ journal }, /** @type {{id: string, answeredAt: string | null}} */ change) =>
+          journal.setAnswered(change),
       ),
+      invalidatesTags: ['Entries'],
+    }),
+    title: build.query({
+      queryFn: calling(({ journal }, /** @type {string} */ id) => journal.readTitle(id)),
+      providesTags: ['Entries'],
+    }),
+    versions: build.query({
+      queryFn: calling(({ journal }, /** @type {string} */ id) => journal.listVersions(id)),
+      providesTags: ['Entries'],
+    }),
+    version: build.query({
+      queryFn: calling(({ journal }, /** @type {number} */ key) => journal.readVersion(key)),
+    }),
+    clearVersions: build.mutation({
+      queryFn: calling(({ journal }, /** @type {string} */ id) => journal.clearVersions(id)),
       invalidatesTags: ['Entries'],
     }),
     purge: build.mutation({ queryFn: calling(({ journal }) => journal.purge()) }),
@@ -57,9 +72,3 @@ export const entriesApi = api.injectEndpoints({
 });
 
 export const entriesChanged = () => api.util.invalidateTags(['Entries']);
-
-/** Not an endpoint, since a cached note could be opened stale. @type {(id: string) => Thunk<Promise<Draft | null>>} */
-export const readDraft =
-  (id) =>
-  (_dispatch, _getState, { journal }) =>
-    journal.readDraft(id);

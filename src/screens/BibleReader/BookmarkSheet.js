@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { TextField } from '../../components/Field.js';
 import { Sheet, SheetBody } from '../../components/Sheet.js';
-import { lengthProblem } from '../../utils/journal/entry.js';
+import { lengthProblem } from '../../utils/journal/limits.js';
 import { passageName } from '../../utils/scripture/passage.js';
 
 /** @param {{passage: import('../../utils/scripture/numbering.js').Passage, onSave: (label: string) => void, onClose: () => void}} props */

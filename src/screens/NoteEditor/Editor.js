@@ -1,50 +1,57 @@
-/** @import { OpenedDraft } from '../../hooks/useOpenedDraft.js' */
+/** @import { OpenedDraft } from '../../utils/editor/noteSaver.js' */
 /** @import { Draft } from '../../utils/journal/records.js' */
-/** @import { BodyHandle } from './NoteBody.js' */
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { PassagePicker } from '../../components/PassagePicker.js';
 import { Screen } from '../../components/Screen.js';
 import { useAppNavigation } from '../../hooks/useAppNavigation.js';
 import { useAutosave } from '../../hooks/useAutosave.js';
-import { useSetDeleted } from '../../hooks/useEntries.js';
 import { useDefaultTranslation } from '../../hooks/useSettings.js';
 import { useSharing } from '../../hooks/useSharing.js';
 import { useTypedReferences } from '../../hooks/useTypedReferences.js';
 import { entryAsText } from '../../utils/backup/exportText.js';
-import { createNoteScanner, lineAround } from '../../utils/editor/typedReferences.js';
+import { createNoteScanner } from '../../utils/editor/typedReferences.js';
+import { CopyLine } from './CopyLine.js';
 import { DetailsSheet } from './DetailsSheet.js';
-import { EditorBar, SaveProblems } from './EditorBar.js';
+import { EditorBar } from './EditorBar.js';
 import { EditorFrame } from './EditorFrame';
+import { HistorySheet } from './HistorySheet.js';
 import { LeaveGuard } from './LeaveGuard.js';
 import { NoteBody } from './NoteBody';
 import { NoteHeading } from './NoteHeading.js';
 import { PassageTray } from './PassageTray.js';
+import { OverLimit, SaveFailure, useOverLimit } from './Problems.js';
+import { useLengthGuard } from './useLengthGuard.js';
+import { useNoteActions } from './useNoteActions.js';
+import { useNoteFields } from './useNoteFields.js';
 
 /** @param {{opened: OpenedDraft}} props */
 export function Editor({ opened }) {
-  const { id } = opened.draft;
+  const { id, copyOf } = opened.draft;
   const navigation = useNavigation();
   const { goBack, openPassage } = useAppNavigation();
   const { copy, share } = useSharing();
-  const setDeleted = useSetDeleted();
   const translation = useDefaultTranslation();
 
   const form = useForm({ defaultValues: opened.draft });
   const [scanner] = useState(() => createNoteScanner(translation));
-  const body = useRef(/** @type {BodyHandle | null} */ (null));
-  const cursor = useRef(opened.draft.body.length);
-  const autosave = useAutosave(form, opened, scanner);
+  const fields = useNoteFields(form);
+  const { cursor, setFields } = fields;
+  const autosave = useAutosave(form, opened, scanner, setFields);
+  const { restoreVersion, split, deleteNote } = useNoteActions(form, autosave.saver, setFields);
   const { links, current, pick, remove, refresh } = useTypedReferences(form, scanner, cursor);
-  const [sheet, setSheet] = useState(/** @type {'details' | 'picker' | undefined} */ (undefined));
+  const overLimit = useOverLimit(form);
+  const accepts = useLengthGuard();
+  const [sheet, setSheet] = useState(
+    /** @type {'details' | 'history' | 'picker' | undefined} */ (undefined),
+  );
 
-  // Once there is an entry, the address names it, so that a reload or a link comes back to it.
+  // While there is an entry, the address names it, so that a reload or a link comes back to it.
+  const isNamed = autosave.isStored || autosave.state === 'failed';
   useEffect(() => {
-    if (autosave.isStored) navigation.setParams(/** @type {never} */ ({ id }));
-  }, [autosave.isStored, id, navigation]);
-  const focusBody = useCallback(() => body.current?.focus(), []);
-  useFocusEffect(focusBody);
+    navigation.setParams(/** @type {never} */ ({ id: isNamed ? id : undefined }));
+  }, [id, isNamed, navigation]);
 
   const onChangeText = useCallback(
     (/** @type {string} */ text) => form.setValue('body', text),
@@ -55,36 +62,36 @@ export function Editor({ opened }) {
       cursor.current = position;
       refresh();
     },
-    [refresh],
+    [cursor, refresh],
   );
   const openDetails = useCallback(() => setSheet('details'), []);
   const openPicker = useCallback(() => setSheet('picker'), []);
-
-  const insertBelowCursor = useCallback(
-    (/** @type {string} */ quotation) => {
-      const { from, to } = lineAround(form.getValues('body'), cursor.current);
-      body.current?.insert(to, `${from === to ? '' : '\n'}${quotation}\n`);
-    },
-    [form],
-  );
+  const closeSheet = () => setSheet(undefined);
+  /** @template {unknown[]} A @param {(...args: A) => unknown} action @returns {(...args: A) => void} */
+  const closingSheet =
+    (action) =>
+    (...args) => {
+      closeSheet();
+      action(...args);
+    };
 
   /** @returns {Draft} */
   const onScreen = () => ({ ...form.getValues(), links });
   const copyNote = () => copy(entryAsText(onScreen()));
 
-  async function deleteNote() {
-    setSheet(undefined);
-    await autosave.flush();
-    if ((await setDeleted({ id, isDeleted: true })).error) return;
-    autosave.close();
-    goBack();
-  }
-
   return (
     <>
       <Screen>
-        <EditorBar state={autosave.state} onBack={goBack} onDetails={openDetails} />
-        <SaveProblems autosave={autosave} onCopy={copyNote} />
+        <EditorBar
+          state={overLimit && autosave.state === 'saved' ? 'overLimit' : autosave.state}
+          onBack={goBack}
+          onDetails={openDetails}
+        />
+        {autosave.failure ? (
+          <SaveFailure failure={autosave.failure} onCopy={copyNote} />
+        ) : (
+          overLimit && <OverLimit {...overLimit} onSplit={split} />
+        )}
         <EditorFrame
           tray={
             <PassageTray
@@ -92,15 +99,25 @@ export function Editor({ opened }) {
               current={current}
               onOpen={openPassage}
               onRemove={remove}
-              onInsert={insertBelowCursor}
+              onInsert={fields.insertBelowCursor}
               onAdd={openPicker}
             />
           }
         >
-          <NoteHeading control={form.control} onSubmit={focusBody} onDetails={openDetails} />
+          <NoteHeading
+            ref={fields.title}
+            control={form.control}
+            accepts={accepts}
+            onFocus={fields.onTitleFocus}
+            onSubmit={fields.focusBody}
+            onDetails={openDetails}
+          />
+          {copyOf && <CopyLine originalId={copyOf} />}
           <NoteBody
-            ref={body}
+            ref={fields.body}
             initialText={opened.draft.body}
+            accepts={accepts}
+            onFocus={fields.onBodyFocus}
             onChangeText={onChangeText}
             onCursor={onCursor}
           />
@@ -108,22 +125,23 @@ export function Editor({ opened }) {
       </Screen>
       {sheet === 'details' && (
         <DetailsSheet
-          control={form.control}
+          form={form}
+          onHistory={() => autosave.saver.flush().then(() => setSheet('history'))}
           onShare={() => share(onScreen())}
-          onDelete={deleteNote}
-          onClose={() => setSheet(undefined)}
+          onDelete={closingSheet(deleteNote)}
+          onClose={closeSheet}
         />
+      )}
+      {sheet === 'history' && (
+        <HistorySheet id={id} onRestore={closingSheet(restoreVersion)} onClose={closeSheet} />
       )}
       {sheet === 'picker' && (
         <PassagePicker
           title="Add a passage"
           verb="Add"
           translation={translation}
-          onPick={(passage) => {
-            pick(passage);
-            setSheet(undefined);
-          }}
-          onClose={() => setSheet(undefined)}
+          onPick={closingSheet(pick)}
+          onClose={closeSheet}
         />
       )}
       <LeaveGuard autosave={autosave} onCopy={copyNote} />

@@ -12,22 +12,26 @@ import { Sheet, SheetBody } from '../../components/Sheet.js';
  */
 export function LeaveGuard({ autosave, onCopy }) {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState(
-    /** @type {NavigationAction | undefined} */ (undefined),
+  const { saver } = autosave;
+  const [held, setHeld] = useState(
+    /** @type {{action: NavigationAction, isParked: boolean} | undefined} */ (undefined),
   );
-  const stay = () => setHeldAction(undefined);
+  const stay = () => setHeld(undefined);
 
-  usePreventRemove(autosave.state !== 'saved' && autosave.state !== 'blank', async ({ data }) => {
-    if (await autosave.readyToLeave()) navigation.dispatch(data.action);
-    else setHeldAction(data.action);
+  usePreventRemove(autosave.state === 'saving' || autosave.state === 'failed', async ({ data }) => {
+    if (await saver.flush()) navigation.dispatch(data.action);
+    else setHeld({ action: data.action, isParked: await saver.park() });
   });
 
   return (
-    heldAction && (
+    held && (
       <Sheet title="Some of this note is not stored" onClose={stay}>
         <SheetBody>
           <AppText>
-            {[...autosave.problems, 'If you leave now, that part will be lost.'].join(' ')}
+            {autosave.failure?.message}{' '}
+            {held.isParked
+              ? 'Your changes are kept aside, and wait on Home until they can be saved.'
+              : 'If you leave now, everything since the last save will be lost.'}
           </AppText>
           <Button kind="primary" label="Keep editing" onPress={stay} />
           <Button
@@ -41,8 +45,8 @@ export function LeaveGuard({ autosave, onCopy }) {
             kind="danger"
             label="Leave anyway"
             onPress={() => {
-              autosave.close();
-              navigation.dispatch(heldAction);
+              saver.close();
+              navigation.dispatch(held.action);
             }}
           />
         </SheetBody>

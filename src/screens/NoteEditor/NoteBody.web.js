@@ -16,7 +16,7 @@ function revealCursor(field) {
 // React never holds the text: writing 50,000 characters back on each key would cost a frame.
 export const NoteBody = memo(
   /** @param {import('./NoteBody.js').BodyProps} props */
-  function NoteBody({ initialText, onChangeText, onCursor, ref }) {
+  function NoteBody({ initialText, accepts, onFocus, onChangeText, onCursor, ref }) {
     const input = useRef(/** @type {any} */ (null));
     useLayoutEffect(() => {
       /** @type {HTMLTextAreaElement} */
@@ -31,6 +31,20 @@ export const NoteBody = memo(
       field.focus();
       return () => observer.disconnect();
     }, [initialText]);
+    // Before the browser spends seconds laying out a text that will be refused.
+    useLayoutEffect(() => {
+      /** @type {HTMLTextAreaElement} */
+      const field = input.current;
+      /** @param {InputEvent} event */
+      const guard = (event) => {
+        if (!event.data) return;
+        const { value, selectionStart, selectionEnd } = field;
+        if (!accepts(value.slice(0, selectionStart) + event.data + value.slice(selectionEnd)))
+          event.preventDefault();
+      };
+      field.addEventListener('beforeinput', guard);
+      return () => field.removeEventListener('beforeinput', guard);
+    }, [accepts]);
     useImperativeHandle(ref, () => ({
       focus: () => input.current.focus({ preventScroll: true }),
       insert(at, text) {
@@ -39,12 +53,18 @@ export const NoteBody = memo(
         // The only way to insert that the browser's own Undo knows about.
         document.execCommand('insertText', false, text);
       },
+      replace(text, cursor) {
+        input.current.value = text;
+        input.current.setSelectionRange(cursor, cursor);
+        onCursor(cursor);
+      },
     }));
 
     return (
       <TextInput
         ref={input}
         {...useBodyInputProps()}
+        onFocus={onFocus}
         onChangeText={(text) => {
           onChangeText(text);
           onCursor(input.current.selectionEnd);

@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Interruption } from '../../components/Interruption.js';
 import { useOpenedDraft } from '../../hooks/useOpenedDraft.js';
-import { KEEP_DELETED_DAYS } from '../../utils/journal/dates.js';
+import { KEEP_DELETED_DAYS } from '../../utils/journal/countdown.js';
 import { Editor } from './Editor.js';
 
 /** @param {import('@react-navigation/native-stack').NativeStackScreenProps<StackParams, 'Note'>} props */

@@ -11,28 +11,31 @@ import { formatDate } from '../../utils/journal/dates.js';
 import { SPACE, TARGET } from '../../utils/theme/tokens.js';
 
 export const NoteHeading = memo(
-  /** @param {{control: import('react-hook-form').Control<Draft>, onSubmit: () => void, onDetails: () => void}} props */
-  function NoteHeading({ control, onSubmit, onDetails }) {
+  /** @param {{control: import('react-hook-form').Control<Draft>, accepts: (text: string) => boolean, ref: import('react').Ref<TextInput>, onFocus: () => void, onSubmit: () => void, onDetails: () => void}} props */
+  function NoteHeading({ control, accepts, ref, onFocus, onSubmit, onDetails }) {
     const styles = useStyles();
     const { field: title } = useController({ control, name: 'title' });
-    const [type, date, speaker, tags] = useWatch({
+    const [type, date, answeredAt, speaker, tags] = useWatch({
       control,
-      name: ['type', 'sermonDate', 'speaker', 'tags'],
+      name: ['type', 'sermonDate', 'answeredAt', 'speaker', 'tags'],
     });
     const summary = [
       capitalize(type),
       formatDate(date),
+      type === 'prayer' && answeredAt && `Answered ${formatDate(answeredAt)}`,
       speaker.trim(),
       ...tags.map((tag) => `#${tag}`),
     ];
     return (
       <View style={styles.heading}>
         <TextInput
+          ref={ref}
+          onFocus={onFocus}
           aria-label="Title"
           placeholder="Title"
           value={title.value}
           multiline
-          onChangeText={(text) => title.onChange(text.replace(/[\r\n]+/g, ' '))}
+          onChangeText={(text) => accepts(text) && title.onChange(text.replace(/[\r\n]+/g, ' '))}
           onSubmitEditing={onSubmit}
           submitBehavior="submit"
           returnKeyType="next"

@@ -13,7 +13,7 @@ import { passageName, toOsis } from '../../utils/scripture/passage.js';
 import { SPACE } from '../../utils/theme/tokens.js';
 import { PassagePreview } from './PassagePreview.js';
 
-/** @typedef {{onOpen: (passage: Passage) => void, onRemove: (passage: Passage) => void}} ChipActions */
+/** @typedef {{onOpen: (passage: Passage) => void, onRemove: (link: Link) => void}} ChipActions */
 
 const PassageChip = memo(
   /** @param {{link: Link} & ChipActions} props */

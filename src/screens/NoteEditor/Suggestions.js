@@ -1,6 +1,7 @@
 import { Chip } from '../../components/Chip.js';
 import { WrappingRow } from '../../components/ControlRows.js';
 import { useLabels } from '../../hooks/useEntries.js';
+import { labelKey } from '../../utils/journal/tags.js';
 import { fold } from '../../utils/search/searchText.js';
 
 const MOST_SHOWN = 4;
@@ -11,9 +12,9 @@ const MOST_SHOWN = 4;
  */
 export function Suggestions({ field, typed, taken, onPick }) {
   const wanted = fold(typed.replace('#', '').trim());
-  const skipped = taken.map((value) => value.toLowerCase());
+  const skipped = taken.map(labelKey);
   const values = useLabels(field)
-    .filter((value) => fold(value).includes(wanted) && !skipped.includes(value.toLowerCase()))
+    .filter((value) => fold(value).includes(wanted) && !skipped.includes(labelKey(value)))
     .slice(0, MOST_SHOWN);
   return (
     values.length > 0 && (

@@ -4,7 +4,7 @@ import { EntryRow } from '../../components/EntryRow.js';
 import { Message } from '../../components/Message.js';
 import { Sheet } from '../../components/Sheet.js';
 import { useEntryList, useSetDeleted } from '../../hooks/useEntries.js';
-import { KEEP_DELETED_DAYS, daysUntilPurge } from '../../utils/journal/dates.js';
+import { KEEP_DELETED_DAYS } from '../../utils/journal/countdown.js';
 import { counted } from '../../utils/journal/wording.js';
 
 /** @param {{onClose: () => void}} props */
@@ -18,7 +18,7 @@ export function RecentlyDeleted({ onClose }) {
         renderEntry={(entry) => (
           <EntryRow
             entry={entry}
-            remark={`${counted(daysUntilPurge(String(entry.deletedAt)), 'day')} left`}
+            remark={`${counted(Number(entry.daysLeft), 'day')} left`}
             action={
               <Button
                 label="Bring back"
@@ -30,7 +30,7 @@ export function RecentlyDeleted({ onClose }) {
         empty={
           <Message
             title="Nothing here"
-            detail={`Notes that you delete wait here for ${KEEP_DELETED_DAYS} days, then are gone for good.`}
+            detail={`Notes that you delete wait here for at least ${KEEP_DELETED_DAYS} days, then are gone for good.`}
           />
         }
       />

@@ -8,7 +8,7 @@ import { WrappingRow } from '../../components/ControlRows.js';
 import { Field } from '../../components/Field.js';
 import { Screen, ScreenTitle } from '../../components/Screen.js';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings.js';
-import { KEEP_DELETED_DAYS } from '../../utils/journal/dates.js';
+import { KEEP_DELETED_DAYS } from '../../utils/journal/countdown.js';
 import { TRANSLATIONS } from '../../utils/scripture/numbering.js';
 import { SPACE, TEXT_SCALES } from '../../utils/theme/tokens.js';
 import { About } from './About.js';

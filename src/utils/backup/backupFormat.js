@@ -1,76 +1,35 @@
 /** @import { Entry, Records } from '../journal/records.js' */
+import chunk from 'lodash/chunk.js';
 import * as z from 'zod/mini';
-import { TRANSLATIONS, isNumbered } from '../scripture/numbering.js';
-import { passageExists } from '../scripture/passage.js';
-import { MAX_TAGS, lengthProblem } from '../journal/entry.js';
+import { storedFields } from '../journal/entry.js';
 import { JournalError } from '../journal/failure.js';
-import { ENTRY_TYPES, HIGHLIGHT_COLORS, LINK_SOURCES } from '../journal/records.js';
+import { MOST_KEPT, TEXT_FIELDS, charactersOver, fittingPart } from '../journal/limits.js';
+import {
+  bookmarkSchema,
+  entrySchema,
+  highlightSchema,
+  positionSchema,
+} from '../journal/schemas.js';
 
 const FORMAT = 'sermon-notes-journal';
-const VERSION = 1;
+const VERSION = 2;
 const MAX_BACKUP_MB = 150;
+const ENTRIES_PER_TURN = 1000;
 
-/** @param {Parameters<typeof lengthProblem>[0]} field */
-const text = (field) =>
-  z.string().check(
-    z.refine((value) => !lengthProblem(field, value), {
-      error: (issue) => lengthProblem(field, String(issue.input)),
-    }),
-  );
-// One spelling of each moment, since the database compares them as text.
-const moment = z.pipe(
-  z.string().check(
-    z.overwrite((value) => value.replace(' ', 'T')),
-    z.iso.datetime({ offset: true }),
-  ),
-  z.transform((value) => new Date(value).toISOString()),
-);
-const stamps = {
-  id: z.guid(),
-  createdAt: moment,
-  updatedAt: moment,
-  deletedAt: z.nullable(moment),
-};
-const translation = z.enum(TRANSLATIONS);
-const passage = { ...stamps, translation, first: z.int(), last: z.int() };
-const place = { ...stamps, translation, verse: z.int() };
-const isInBible = z.refine((value) => {
-  const { translation: name, verse, first, last } = /** @type {any} */ (value);
-  return verse === undefined
-    ? passageExists({ translation: name, first, last })
-    : isNumbered(name, verse);
-}, 'That passage is not in the Bible.');
-
-const entrySchema = z
-  .object({
-    ...stamps,
-    type: z.enum(ENTRY_TYPES),
-    title: text('title').check(z.minLength(1)),
-    body: text('body'),
-    sermonDate: z.iso.date(),
-    speaker: text('speaker'),
-    church: text('church'),
-    tags: z
-      .array(text('tag').check(z.minLength(1)))
-      .check(z.maxLength(MAX_TAGS, `It has more than ${MAX_TAGS} tags.`)),
-    prayerStatus: z.nullable(z.enum(['open', 'answered'])),
-    answeredAt: z.nullable(z.iso.date()),
-    links: z.array(z.object({ ...passage, source: z.enum(LINK_SOURCES) }).check(isInBible)),
-  })
-  .check(
-    z.refine(
-      ({ type, prayerStatus, answeredAt }) =>
-        (type === 'prayer') === (prayerStatus !== null) &&
-        (prayerStatus === 'answered') === (answeredAt !== null),
-      'Its prayer status does not agree with its type and its date of answer.',
+// Each field stays within its limit, and what a note has past it is written beside them.
+const overflowSchema = z.object({
+  overflow: z.optional(
+    z.partialRecord(
+      z.enum(TEXT_FIELDS),
+      z.string().check(z.refine((text) => !charactersOver(text, MOST_KEPT))),
     ),
-  );
-
-const recordsSchema = z.object({
-  entries: z.array(entrySchema),
-  highlights: z.array(z.object({ ...place, color: z.enum(HIGHLIGHT_COLORS) }).check(isInBible)),
-  bookmarks: z.array(z.object({ ...passage, label: text('label') }).check(isInBible)),
-  readingPosition: z.nullable(z.object(place).check(isInBible)),
+  ),
+});
+const fileSchema = z.object({
+  entries: z.array(z.unknown()),
+  highlights: z.array(highlightSchema),
+  bookmarks: z.array(bookmarkSchema),
+  readingPosition: z.nullable(positionSchema),
 });
 
 /** @param {string} cause */
@@ -84,10 +43,9 @@ export function checkBackupSize(bytes) {
   }
 }
 
-/** A backup that could not be restored would be worse than none. @param {string[]} parts */
-export function checkBackupFits(parts) {
-  const encoder = new TextEncoder();
-  if (parts.reduce((bytes, part) => bytes + encoder.encode(part).length, 0) > MAX_BACKUP_MB * 1e6) {
+/** A backup that could not be restored would be worse than none. @param {number} bytes */
+export function checkBackupFits(bytes) {
+  if (bytes > MAX_BACKUP_MB * 1e6) {
     throw new JournalError(
       `This journal is over the ${MAX_BACKUP_MB} MB that a backup can hold. Use “Export as text” to keep a copy.`,
     );
@@ -107,54 +65,92 @@ function parseJson(contents) {
 }
 
 /**
- * @param {string} contents
- * @returns {Records}
+ * @template T
+ * @param {z.ZodMiniType<T>} schema
+ * @param {unknown} value
+ * @param {PropertyKey[]} [within]
  */
-export function parseBackup(contents) {
+function checked(schema, value, within = []) {
+  const result = schema.safeParse(value, { error: () => 'The value is missing or not valid.' });
+  if (result.success) return result.data;
+  const { path, message } = result.error.issues[0];
+  const steps = [...within, ...path].map((step) =>
+    typeof step === 'number' ? `#${step + 1}` : step,
+  );
+  throw refusal(`This backup is damaged at ${steps.join(' ')}. ${message}`);
+}
+
+/** @type {(written: any, index: number) => Entry} */
+const readEntry = (written, index) => {
+  const entry = checked(entrySchema, written, ['entries', index]);
+  const { overflow } = checked(overflowSchema, written, ['entries', index]);
+  for (const field of TEXT_FIELDS) entry[field] += overflow?.[field] ?? '';
+  // Version 1 kept removed links.
+  return { ...entry, links: entry.links.filter((_, place) => !written.links[place].deletedAt) };
+};
+
+/** @param {Entry} entry */
+function writeEntry({ id, createdAt, updatedAt, deletedAt, copyOf, links, ...fields }) {
+  const written = storedFields(fields);
+  /** @type {Record<string, string> | undefined} */
+  let overflow;
+  for (const field of TEXT_FIELDS) {
+    const whole = written[field];
+    written[field] = fittingPart(field, whole);
+    if (written[field] !== whole)
+      overflow = { ...overflow, [field]: whole.slice(written[field].length) };
+  }
+  const stamps = { id, createdAt, updatedAt, deletedAt };
+  return JSON.stringify({ ...stamps, copyOf: copyOf ?? undefined, ...written, links, overflow });
+}
+
+/**
+ * Checks a whole file before anything is written.
+ * @param {string} contents
+ * @returns {Promise<Records>}
+ */
+export async function parseBackup(contents) {
   const file = parseJson(contents);
   if (file?.format !== FORMAT) throw refusal(FOREIGN);
   if (file.version > VERSION) {
     throw refusal('This backup is from a newer version of the app. Update the app to restore it.');
   }
-  if (file.version !== VERSION) throw refusal('This backup is damaged: it has no valid version.');
+  if (![1, VERSION].includes(file.version))
+    throw refusal('This backup is damaged: it has no valid version.');
 
-  const result = recordsSchema.safeParse(file, {
-    error: () => 'The value is missing or not valid.',
-  });
-  if (!result.success) {
-    const { path, message } = result.error.issues[0];
-    const where = path.map((step) => (typeof step === 'number' ? `#${step + 1}` : step)).join(' ');
-    throw refusal(`This backup is damaged at ${where}. ${message}`);
+  const { entries: written, ...marks } = checked(fileSchema, file);
+  /** @type {Entry[]} */
+  const entries = [];
+  for (const turn of chunk(written, ENTRIES_PER_TURN)) {
+    // Keys and saves get their turn during a long file.
+    if (entries.length > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    for (const entry of turn) entries.push(readEntry(entry, entries.length));
   }
-  const { entries, highlights, bookmarks } = result.data;
-  const records = [
-    ...entries,
-    ...entries.flatMap((entry) => entry.links),
-    ...highlights,
-    ...bookmarks,
-  ];
+  const records = [...entries, ...marks.highlights, ...marks.bookmarks];
   if (new Set(records.map((record) => record.id)).size < records.length) {
     throw refusal('This backup is damaged: two of its records have the same id.');
   }
-  return result.data;
+  return { entries, ...marks };
 }
 
 /**
- * The file as a run of strings, an entry to a line, so that no one string holds a whole journal.
+ * The file in pieces, an entry to a line, so that no one string holds a whole journal.
  * @param {string} exportedAt
  */
 export function createBackupWriter(exportedAt) {
-  const parts = [
-    `{"format":"${FORMAT}","version":${VERSION},"exportedAt":"${exportedAt}",\n"entries":[\n`,
-  ];
+  let separator = '';
   return {
-    /** @param {Entry[]} entries At least one. */
-    add(entries) {
-      parts.push(
-        (parts.length > 1 ? ',\n' : '') + entries.map((entry) => JSON.stringify(entry)).join(',\n'),
-      );
-    },
+    opening: `{"format":"${FORMAT}","version":${VERSION},"exportedAt":"${exportedAt}",\n"entries":[\n`,
+    /** @param {Entry[]} entries */
+    entries: (entries) =>
+      entries
+        .map((entry) => {
+          const line = separator + writeEntry(entry);
+          separator = ',\n';
+          return line;
+        })
+        .join(''),
     /** @param {Omit<Records, 'entries'>} marks */
-    finish: (marks) => [...parts, `\n],\n${JSON.stringify(marks).slice(1)}\n`],
+    closing: (marks) => `\n],\n${JSON.stringify(marks).slice(1)}\n`,
   };
 }

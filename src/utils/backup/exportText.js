@@ -1,11 +1,11 @@
-/** @import { Draft } from '../journal/records.js' */
+/** @import { Content } from '../journal/records.js' */
 import capitalize from 'lodash/capitalize.js';
 import { passageName } from '../scripture/passage.js';
 import { formatDate } from '../journal/dates.js';
 import { storedFields } from '../journal/entry.js';
 import { shownLinks } from '../journal/links.js';
 
-/** @param {Draft} draft */
+/** @param {Content} draft */
 export function entryAsText(draft) {
   const entry = storedFields(draft);
   const details = {
@@ -17,9 +17,10 @@ export function entryAsText(draft) {
     Passages: shownLinks(draft.links)
       .map((link) => `${passageName(link)} (${link.translation})`)
       .join('; '),
-    Prayer: entry.answeredAt
-      ? `Answered ${formatDate(entry.answeredAt)}`
-      : capitalize(entry.prayerStatus ?? ''),
+    Prayer:
+      entry.answeredAt && entry.prayerStatus
+        ? `Answered ${formatDate(entry.answeredAt)}`
+        : capitalize(entry.prayerStatus ?? ''),
   };
   const lines = Object.entries(details).flatMap(([name, value]) =>
     value ? `${name}: ${value}` : [],
@@ -27,6 +28,6 @@ export function entryAsText(draft) {
   return [entry.title, ...lines, '', entry.body].join('\n');
 }
 
-/** @param {Draft[]} entries */
+/** @param {Content[]} entries */
 export const entriesAsText = (entries) =>
   entries.map((entry) => `${entryAsText(entry)}\n\n${'-'.repeat(40)}\n\n`).join('');

@@ -1,116 +1,108 @@
-/** @import { Draft, Entry, EntryFields, Link, Stamps } from '../journal/records.js' */
-/** @import { Connection, Database, Statement } from './database.js' */
-import groupBy from 'lodash/groupBy.js';
-import { localDate, timestamp } from '../journal/dates.js';
-import { storedFields } from '../journal/entry.js';
-import { fold } from '../search/searchText.js';
-import { ENTRIES, KEY_OF_ENTRY, LINKS, LIST, newStamps } from './tables.js';
+/** @import { Draft, Edit, Saved } from '../journal/records.js' */
+/** @import { Connection, Database } from './database.js' */
+import { timestamp } from '../journal/dates.js';
+import { contentOf, isSameNote } from '../journal/entry.js';
+import { removesMuch } from '../journal/history.js';
+import { mergeEntry } from '../journal/merge.js';
+import { putEntry, readEntries, removeEntries } from './entryRows.js';
+import { restoreEntries } from './restoreEntries.js';
+import { IS_OF_LIVE_ENTRY } from './tables.js';
+import { hasVersions, keepVersion } from './versions.js';
 
-/**
- * Writes an entry's row and its place in the search index, which always go together.
- * @type {(entry: EntryFields & Stamps) => Statement[]}
- */
-export const putEntry = (entry) => [
-  ENTRIES.put({ ...entry, tags: JSON.stringify(entry.tags) }),
-  [
-    `INSERT OR REPLACE INTO search (rowid, title, body, details) VALUES (${KEY_OF_ENTRY}, ?, ?, ?)`,
-    [
-      entry.id,
-      fold(entry.title),
-      fold(entry.body),
-      fold([entry.speaker, entry.church, ...entry.tags].join('\n')),
-    ],
-  ],
-];
-
-/**
- * Whole entries, deleted links included, in the order of `ids`.
- * @type {(connection: Connection, ids: string[]) => Promise<Entry[]>}
- */
-export const readEntries = async (connection, ids) => {
-  const params = [JSON.stringify(ids)];
-  const [rows, links] = await connection.batch([
-    [`${ENTRIES.select} WHERE id IN ${LIST}`, params],
-    [`${LINKS.select} WHERE entryId IN ${LIST} ORDER BY first, last, id`, params],
-  ]);
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
-  const linksByEntry = groupBy(links, 'entryId');
-  return ids
-    .filter((id) => rowsById.has(id))
-    .map((id) => ({
-      ...rowsById.get(id),
-      tags: JSON.parse(rowsById.get(id).tags),
-      links: (linksByEntry[id] ?? []).map(({ entryId, ...link }) => link),
-    }));
-};
-
-/** @type {(entry: Entry) => Draft} */
-export const toDraft = (entry) => ({
-  ...storedFields(entry),
-  id: entry.id,
-  links: entry.links
-    .filter((link) => !link.deletedAt)
-    .map(({ translation, first, last, source }) => ({ translation, first, last, source })),
+/** @type {(entry: Omit<Draft, 'tagText'> & {tagText?: string}) => Draft} */
+const toDraft = ({ id, copyOf = null, deletedAt = null, tagText = '', ...content }) => ({
+  id,
+  copyOf,
+  deletedAt,
+  tagText,
+  ...contentOf(content),
 });
 
-/** @param {Link} link */
-const linkKey = (link) => `${link.translation} ${link.first} ${link.last} ${link.source}`;
+/**
+ * Merges an edit with whatever has been stored since its base.
+ * @param {Connection} connection
+ * @param {Edit} edit
+ * @returns {Promise<Saved>}
+ */
+async function saveEdit(connection, edit) {
+  const { inFlight, isEmptied, versions = [], splitOff = [] } = edit;
+  const draft = toDraft(edit.draft);
+  const { id, tagText } = draft;
+  const now = timestamp();
+  const stored = (await readEntries(connection, [id])).get(id);
+  if (!stored && isEmptied && versions.length === 0) return { draft: null };
+
+  const current = stored ?? toDraft({ ...draft, ...versions.at(-1)?.content });
+  const base =
+    !stored || !edit.base || (inFlight && isSameNote(inFlight, stored)) ? current : edit.base;
+  // Emptying a note deletes it, with the last words that it had.
+  const mine = isEmptied ? { ...base, deletedAt: base.deletedAt ?? now } : draft;
+  const { entry, copy } = mergeEntry(base, mine, current);
+
+  const isChanged = !stored || !isSameNote(stored, entry);
+  const statements = isChanged
+    ? putEntry({ createdAt: now, ...stored, ...entry, updatedAt: now }, stored)
+    : [];
+  if (tagText !== (stored?.tagText ?? ''))
+    statements.push(['UPDATE entries SET tagText = ? WHERE id = ?', [tagText, id]]);
+  await connection.batch(statements);
+
+  if (stored && removesMuch(stored, entry))
+    await keepVersion(connection, id, { content: stored, isBeforeRemoval: true });
+  for (const version of versions) await keepVersion(connection, id, version);
+  await restoreEntries(
+    connection,
+    [...splitOff, ...(copy ? [copy] : [])].map((note) => ({
+      ...note,
+      createdAt: now,
+      updatedAt: now,
+    })),
+  );
+
+  if (isEmptied && entry.deletedAt && !(await hasVersions(connection, id))) {
+    await connection.batch(removeEntries([id]));
+    return { draft: null };
+  }
+  return { draft: toDraft({ ...entry, tagText }), copyId: copy?.id };
+}
 
 /** @param {Database} db */
 export const entryStore = (db) => ({
   /** @type {(id: string) => Promise<Draft | null>} */
   async readDraft(id) {
-    const [entry] = await db.snapshot((connection) => readEntries(connection, [id]));
+    const entry = (await readEntries(db, [id])).get(id);
     return entry && !entry.deletedAt ? toDraft(entry) : null;
   },
 
-  /** @param {Draft} draft */
-  saveDraft: (draft) =>
-    db.transaction(async (connection) => {
-      const now = timestamp();
-      const [[stamps], storedLinks] = await connection.batch([
-        ['SELECT createdAt, deletedAt FROM entries WHERE id = ?', [draft.id]],
-        [`${LINKS.select} WHERE entryId = ? AND deletedAt IS NULL`, [draft.id]],
-      ]);
-      const stored = new Set(storedLinks.map(linkKey));
-      const wanted = new Set(draft.links.map(linkKey));
-      await connection.batch([
-        ...putEntry({
-          createdAt: now,
-          deletedAt: null,
-          ...stamps,
-          ...storedFields(draft),
-          id: draft.id,
-          updatedAt: now,
-        }),
-        ...storedLinks
-          .filter((link) => !wanted.has(linkKey(link)))
-          .map((link) => LINKS.put({ ...link, deletedAt: now })),
-        ...draft.links
-          .filter((link) => !stored.has(linkKey(link)))
-          .map((link) => LINKS.put({ ...link, ...newStamps(now), entryId: draft.id })),
-      ]);
-    }),
+  /** Empty if there is no such entry. @type {(id: string) => Promise<string>} */
+  readTitle: async (id) =>
+    (await db.query('SELECT title FROM entries WHERE id = ?', [id]))[0]?.title ?? '',
 
-  /** Leaves `updatedAt` alone: a restore uses it to tell which text is newer. @type {(change: {id: string, isDeleted: boolean}) => Promise<unknown>} */
+  /** @param {Edit} edit */
+  saveDraft: (edit) => db.transaction((connection) => saveEdit(connection, edit)),
+
+  /** @type {(change: {id: string, isDeleted: boolean}) => Promise<unknown>} */
   setDeleted: ({ id, isDeleted }) =>
     db.batch([
       ['UPDATE entries SET deletedAt = ? WHERE id = ?', [isDeleted ? timestamp() : null, id]],
     ]),
 
-  /** @type {(change: {id: string, isAnswered: boolean}) => Promise<unknown>} */
-  setAnswered: ({ id, isAnswered }) =>
+  /** @type {(change: {id: string, answeredAt: string | null}) => Promise<unknown>} */
+  setAnswered: ({ id, answeredAt }) =>
     db.batch([
       [
         "UPDATE entries SET prayerStatus = ?, answeredAt = ?, updatedAt = ? WHERE id = ? AND type = 'prayer'",
-        [isAnswered ? 'answered' : 'open', isAnswered ? localDate() : null, timestamp(), id],
+        [answeredAt ? 'answered' : 'open', answeredAt, timestamp(), id],
       ],
     ]),
 
   /** Earlier values of a field, the most used first. @type {(field: 'tag' | 'speaker' | 'church') => Promise<string[]>} */
   async listLabels(field) {
-    const sql =
-      'SELECT value FROM labels WHERE field = ? GROUP BY value ORDER BY count(*) DESC, value';
-    return (await db.query(sql, [field])).map((row) => row.value);
+    const rows = await db.query(
+      `SELECT max(value) AS value FROM labels WHERE field = ? AND ${IS_OF_LIVE_ENTRY}
+      GROUP BY labelKey ORDER BY count(*) DESC, labelKey`,
+      [field],
+    );
+    return rows.map((row) => row.value);
   },
 });

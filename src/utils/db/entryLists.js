@@ -2,10 +2,12 @@
 /** @import { Search, Term } from '../search/searchQuery.js' */
 /** @import { Passage } from '../scripture/numbering.js' */
 /** @import { Database, Value } from './database.js' */
-import { purgeCutoff } from '../journal/dates.js';
+import { daysLeft } from '../journal/countdown.js';
+import { labelKey } from '../journal/tags.js';
 import { EXCERPT_LENGTH, createMatcher, firstLine, matchingExcerpt } from '../search/excerpt.js';
 import { parseSearch } from '../search/searchQuery.js';
 import { TRANSLATIONS, spansIn, verseId, verseParts } from '../scripture/numbering.js';
+import { IS_OF_LIVE_ENTRY } from './tables.js';
 
 /** @typedef {[sql: string, ...params: Value[]]} Clause */
 
@@ -25,6 +27,12 @@ const LISTS = {
   deleted: { index: 'entriesDeleted', where: 'deletedAt IS NOT NULL', order: 'deletedAt DESC' },
 };
 const MATCHING_TEXT = 'SELECT rowid FROM search WHERE search MATCH ?';
+// A title may be far over its limit.
+const SUMMARY = `id, type, substr(title, 1, 200) AS title, sermonDate,
+  iif(prayerStatus IS NULL, NULL, answeredAt) AS answeredAt,
+  iif(copyOf IS NULL, NULL, coalesce(
+    (SELECT substr(title, 1, 200) FROM entries AS original WHERE original.id = entries.copyOf), ''
+  )) AS originalTitle`;
 const ORDINALS = ['1', '2', '3', 'i', 'ii', 'iii', '1st', '2nd', '3rd', 'first', 'second', 'third'];
 
 /** @type {(clauses: Clause[], joint: string) => Clause} */
@@ -59,7 +67,7 @@ const overlapping = (columns, passage, condition = 'TRUE') =>
         ([first, last]) =>
           /** @type {Clause} */ ([
             `SELECT ${columns} FROM links
-        WHERE deletedAt IS NULL AND source <> 'dismissed' AND ${condition}
+        WHERE source <> 'dismissed' AND ${condition}
           AND translation = ? AND first BETWEEN ? AND ? AND last >= ?`,
             translation,
             verseId(verseParts(first).book, 0, 0),
@@ -89,15 +97,17 @@ const searchClauses = ({ terms, references }) => {
 const source = ({ list = 'newest', type, tag, passage, prayerStatus }, search) => {
   /** @type {Clause[]} */
   const clauses = [[LISTS[list].where]];
-  if (list === 'deleted') clauses.push(['deletedAt >= ?', purgeCutoff()]);
   if (type) clauses.push(['type = ?', type]);
   if (prayerStatus) clauses.push(['prayerStatus = ?', prayerStatus]);
   if (tag)
-    clauses.push(keyIn(["SELECT entryKey FROM labels WHERE field = 'tag' AND value = ?", tag]));
+    clauses.push(
+      keyIn(["SELECT entryKey FROM labels WHERE field = 'tag' AND labelKey = ?", labelKey(tag)]),
+    );
   if (passage) clauses.push(keyIn(overlapping('entryKey', passage)));
   if (search) clauses.push(...searchClauses(search));
   const [where, ...params] = join(clauses, ' AND ');
-  return [`entries INDEXED BY ${LISTS[list].index} WHERE ${where}`, ...params];
+  const countdowns = list === 'deleted' ? 'LEFT JOIN countdowns USING (id, deletedAt)' : '';
+  return [`entries INDEXED BY ${LISTS[list].index} ${countdowns} WHERE ${where}`, ...params];
 };
 
 /** @param {Database} db */
@@ -109,25 +119,25 @@ export const entryLists = (db) => ({
     const text = search
       ? 'speaker, church, tags, body'
       : `substr(ltrim(body, char(9, 10, 13, 32)), 1, ${EXCERPT_LENGTH}) AS body`;
+    const countdown = filter.list === 'deleted' ? ', deletedAt, startedAt, seenAt, longestGap' : '';
     const rows = await db.query(
-      `SELECT id, type, title, sermonDate, answeredAt, deletedAt, ${text} FROM ${from}
+      `SELECT ${SUMMARY}, ${text} ${countdown} FROM ${from}
       ORDER BY ${LISTS[filter.list ?? 'newest'].order} LIMIT ? OFFSET ?`,
       [...params, limit, offset],
     );
     const matcher = search && createMatcher(search);
-    return rows.map(
-      ({ id, type, title, sermonDate, answeredAt, deletedAt, body, speaker, church, tags }) => ({
-        id,
-        type,
-        title,
-        sermonDate,
-        answeredAt,
-        deletedAt,
-        excerpt: matcher
-          ? matchingExcerpt({ body, speaker, church, tags: JSON.parse(tags) }, matcher)
-          : firstLine(body),
-      }),
-    );
+    return rows.map((row) => ({
+      id: row.id,
+      type: row.type,
+      title: row.title,
+      sermonDate: row.sermonDate,
+      answeredAt: row.answeredAt,
+      originalTitle: row.originalTitle,
+      daysLeft: row.deletedAt && daysLeft(row, Date.now()),
+      excerpt: matcher
+        ? matchingExcerpt({ ...row, tags: JSON.parse(row.tags) }, matcher)
+        : firstLine(row.body),
+    }));
   },
 
   /**
@@ -135,8 +145,11 @@ export const entryLists = (db) => ({
    * @type {(chapter: Passage) => Promise<{noted: Passage[], entryCount: number}>}
    */
   async notesOn(chapter) {
-    const isLive = 'entryKey NOT IN (SELECT key FROM entries WHERE deletedAt IS NOT NULL)';
-    const [links, ...params] = overlapping('translation, first, last, entryKey', chapter, isLive);
+    const [links, ...params] = overlapping(
+      'translation, first, last, entryKey',
+      chapter,
+      IS_OF_LIVE_ENTRY,
+    );
     const [noted, [{ entryCount }]] = await db.snapshot((connection) =>
       connection.batch([
         [`SELECT DISTINCT translation, first, last FROM (${links})`, params],

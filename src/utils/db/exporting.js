@@ -1,34 +1,35 @@
 // Taking the whole journal out: as a backup, or as text to read.
 /** @import { Entry } from '../journal/records.js' */
 /** @import { Connection, Database } from './database.js' */
-import chunk from 'lodash/chunk.js';
+/** @import { OnProgress } from './steps.js' */
 import { createBackupWriter } from '../backup/backupFormat.js';
-import { timestamp } from '../journal/dates.js';
 import { entriesAsText } from '../backup/exportText.js';
-import { readEntries, toDraft } from './entries.js';
+import { timestamp } from '../journal/dates.js';
+import { readEntries } from './entryRows.js';
+import { inSteps } from './steps.js';
 import { BOOKMARKS, HIGHLIGHTS, READING_POSITION } from './tables.js';
 
 /**
- * @typedef {(fraction: number) => void} OnProgress
- * @typedef {{parts: string[], entryCount: number}} Copy
+ * Hands its file to `write` in pieces, and resolves to the number of entries that are not deleted.
+ * @typedef {(write: (text: string) => Promise<unknown>, onProgress: OnProgress) => Promise<number>} Export
  */
 
-export const ENTRIES_PER_STEP = 250;
-
-/** @type {(connection: Connection, idsSql: string, visit: (entries: Entry[]) => void, onProgress: OnProgress) => Promise<number>} */
-const forEachStep = async (connection, idsSql, visit, onProgress) => {
-  const steps = chunk(
-    (await connection.query(idsSql)).map((row) => row.id),
-    ENTRIES_PER_STEP,
+/** @type {(db: Database, which: string, visit: (entries: Entry[]) => Promise<unknown>, onProgress: OnProgress) => Promise<number>} */
+const forEachStep = async (db, which, visit, onProgress) => {
+  const rows = await db.query(
+    `SELECT id, deletedAt, octet_length(body) AS size FROM entries ${which}`,
   );
-  let liveCount = 0;
-  for (const [index, ids] of steps.entries()) {
-    const entries = await readEntries(connection, ids);
-    visit(entries);
-    liveCount += entries.filter((entry) => !entry.deletedAt).length;
-    onProgress((index + 1) / steps.length);
-  }
-  return liveCount;
+  await inSteps(
+    rows,
+    (row) => row.size,
+    async (step) => {
+      const ids = step.map((row) => row.id);
+      const entries = await readEntries(db, ids);
+      await visit(ids.flatMap((id) => entries.get(id) ?? []));
+    },
+    onProgress,
+  );
+  return rows.filter((row) => !row.deletedAt).length;
 };
 
 /** @param {Connection} connection */
@@ -43,30 +44,26 @@ export async function readAllMarks(connection) {
 
 /** @param {Database} db */
 export const journalExports = (db) => ({
-  /** @type {(onProgress: OnProgress) => Promise<Copy>} */
-  writeBackup: (onProgress) =>
-    db.snapshot(async (connection) => {
-      const writer = createBackupWriter(timestamp());
-      const entryCount = await forEachStep(
-        connection,
-        'SELECT id FROM entries ORDER BY key',
-        writer.add,
-        onProgress,
-      );
-      return { parts: writer.finish(await readAllMarks(connection)), entryCount };
-    }),
+  /** @type {Export} */
+  async writeBackup(write, onProgress) {
+    const writer = createBackupWriter(timestamp());
+    await write(writer.opening);
+    const entryCount = await forEachStep(
+      db,
+      'ORDER BY key',
+      (entries) => write(writer.entries(entries)),
+      onProgress,
+    );
+    await write(writer.closing(await db.snapshot(readAllMarks)));
+    return entryCount;
+  },
 
-  /** @type {(onProgress: OnProgress) => Promise<Copy>} */
-  writeText: (onProgress) =>
-    db.snapshot(async (connection) => {
-      /** @type {string[]} */
-      const parts = [];
-      const entryCount = await forEachStep(
-        connection,
-        'SELECT id FROM entries WHERE deletedAt IS NULL ORDER BY sermonDate DESC, createdAt DESC',
-        (entries) => parts.push(entriesAsText(entries.map(toDraft))),
-        onProgress,
-      );
-      return { parts, entryCount };
-    }),
+  /** @type {Export} */
+  writeText: (write, onProgress) =>
+    forEachStep(
+      db,
+      'WHERE deletedAt IS NULL ORDER BY sermonDate DESC, createdAt DESC',
+      (entries) => write(entriesAsText(entries)),
+      onProgress,
+    ),
 });

@@ -4,20 +4,32 @@ import { createDatabase } from './database.js';
 import { entryStore } from './entries.js';
 import { entryLists } from './entryLists.js';
 import { markStore } from './marks.js';
-import { prepareJournal } from './migrations.js';
+import { checkWhole, prepareJournal } from './prepareJournal.js';
 import { journalPurge } from './purge.js';
 import { journalRestore } from './restore.js';
 import { settingsStore } from './settings.js';
+import { versionStore } from './versions.js';
 
 /** @typedef {Awaited<ReturnType<typeof openJournal>>} Journal */
 
-/** @param {Driver} driver */
-export async function openJournal(driver) {
-  const db = createDatabase(driver);
+/**
+ * @param {Driver} driver
+ * @param {{wasDamaged?: boolean, onDamage?: () => void}} [options]
+ */
+export async function openJournal(driver, options = {}) {
+  const db = createDatabase(driver, options);
   await prepareJournal(db);
   return {
+    // Then it opens for reading only, so that what is whole can still be read.
+    isDamaged:
+      Boolean(options.wasDamaged) &&
+      !(await checkWhole(db).then(
+        () => true,
+        () => false,
+      )),
     ...entryStore(db),
     ...entryLists(db),
+    ...versionStore(db),
     ...markStore(db),
     ...settingsStore(db),
     ...journalExports(db),

@@ -1,9 +1,7 @@
-/** @import { Database, Statement } from './database.js' */
-import { DAMAGED, JournalError } from '../journal/failure.js';
+/** @import { Connection, Statement } from './database.js' */
+import { labelKey } from '../journal/tags.js';
 
-const APPLICATION_ID = 0x534e4a31;
-// Checking every page takes longer than starting the app, past a few hundred entries.
-const CHECK_WHOLE_UP_TO_PAGES = 1000;
+export const APPLICATION_ID = 0x534e4a31;
 
 const STAMPS =
   'id TEXT NOT NULL UNIQUE, createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL, deletedAt TEXT';
@@ -13,7 +11,28 @@ const ADD_LABELS = `
     UNION ALL SELECT 'speaker', new.speaker UNION ALL SELECT 'church', new.church
   ) WHERE value <> '' AND new.deletedAt IS NULL;`;
 
-/** The statements at index n take a journal from version n to n + 1. Released ones never change. */
+const OF_ENTRY = 'entryKey INTEGER NOT NULL REFERENCES entries (key) ON DELETE CASCADE';
+
+/** SQLite knows the case of ASCII letters only. @param {Connection} connection */
+async function keyLabels(connection) {
+  const values = await connection.query('SELECT DISTINCT value FROM labels');
+  await connection.batch([
+    ['CREATE INDEX labelsByValue ON labels (value)'],
+    ...values.map(
+      ({ value }) =>
+        /** @type {Statement} */ ([
+          'UPDATE OR REPLACE labels SET labelKey = ? WHERE value = ?',
+          [labelKey(value), value],
+        ]),
+    ),
+    ['DROP INDEX labelsByValue'],
+  ]);
+}
+
+/**
+ * The steps at index n take a journal from version n to n + 1. Released ones never change.
+ * @type {(string | ((connection: Connection) => Promise<void>))[][]}
+ */
 export const MIGRATIONS = [
   [
     `PRAGMA application_id = ${APPLICATION_ID}`,
@@ -66,40 +85,44 @@ export const MIGRATIONS = [
       WHEN (old.tags, old.speaker, old.church, old.deletedAt) IS NOT (new.tags, new.speaker, new.church, new.deletedAt)
       BEGIN DELETE FROM labels WHERE entryKey = old.key; ${ADD_LABELS} END`,
   ],
+  [
+    'ALTER TABLE entries ADD COLUMN copyOf TEXT',
+    "ALTER TABLE entries ADD COLUMN tagText TEXT NOT NULL DEFAULT ''",
+
+    'ALTER TABLE links RENAME TO oldLinks',
+    `CREATE TABLE links (
+      ${OF_ENTRY}, first INTEGER NOT NULL, last INTEGER NOT NULL CHECK (last >= first),
+      translation TEXT NOT NULL, source TEXT NOT NULL,
+      PRIMARY KEY (entryKey, first, last, translation, source)
+    ) STRICT, WITHOUT ROWID`,
+    `INSERT OR IGNORE INTO links
+      SELECT entryKey, first, last, translation, source FROM oldLinks WHERE deletedAt IS NULL`,
+    'DROP TABLE oldLinks',
+    "CREATE INDEX linksByVerse ON links (translation, first, last) WHERE source <> 'dismissed'",
+
+    'DROP TRIGGER entryAdded',
+    'DROP TRIGGER entryRelabelled',
+    'DROP TABLE labels',
+    `CREATE TABLE labels (
+      field TEXT NOT NULL, labelKey TEXT NOT NULL, ${OF_ENTRY}, value TEXT NOT NULL,
+      PRIMARY KEY (field, labelKey, entryKey)
+    ) STRICT, WITHOUT ROWID`,
+    `INSERT OR IGNORE INTO labels SELECT field, value, key, value FROM (
+      SELECT 'tag' AS field, value, entries.key AS key FROM entries, json_each(tags)
+      UNION ALL SELECT 'speaker', speaker, key FROM entries
+      UNION ALL SELECT 'church', church, key FROM entries
+    ) WHERE value <> ''`,
+    keyLabels,
+    'CREATE INDEX labelsOfEntry ON labels (entryKey)',
+
+    `CREATE TABLE versions (
+      key INTEGER PRIMARY KEY AUTOINCREMENT, ${OF_ENTRY}, keptAt TEXT NOT NULL, isBeforeRemoval INTEGER NOT NULL,
+      details TEXT NOT NULL, title TEXT NOT NULL, body TEXT NOT NULL
+    ) STRICT`,
+    'CREATE INDEX versionsOfEntry ON versions (entryKey)',
+    `CREATE TABLE countdowns (
+      id TEXT PRIMARY KEY, deletedAt TEXT NOT NULL,
+      startedAt INTEGER NOT NULL, seenAt INTEGER NOT NULL, longestGap INTEGER NOT NULL
+    ) STRICT, WITHOUT ROWID`,
+  ],
 ];
-
-/**
- * Brings a journal up to date. A file that is damaged, foreign or newer is refused before any write.
- * @param {Database} db
- */
-export async function prepareJournal(db, migrations = MIGRATIONS) {
-  const [{ version, application, pages, tables }] = await db.query(
-    `SELECT user_version AS version, application_id AS application, page_count AS pages,
-      (SELECT count(*) FROM sqlite_schema) AS tables
-    FROM pragma_user_version, pragma_application_id, pragma_page_count`,
-  );
-  const isNew = version === 0 && tables === 0;
-  if (!isNew && (application !== APPLICATION_ID || version < 1))
-    throw new JournalError(DAMAGED, 'damaged');
-  if (version > migrations.length) {
-    throw new JournalError('This journal was written by a newer version of the app.', 'newer');
-  }
-  if (pages <= CHECK_WHOLE_UP_TO_PAGES) {
-    const [{ quick_check: verdict }] = await db.query('PRAGMA quick_check(1)');
-    if (verdict !== 'ok') throw new JournalError(DAMAGED, 'damaged');
-  }
-
-  // A rollback journal keeps the whole library in one file, which can be saved out as it is.
-  await db.snapshot((connection) =>
-    connection.batch([
-      ['PRAGMA journal_mode = TRUNCATE'],
-      ['PRAGMA synchronous = FULL'],
-      ['PRAGMA foreign_keys = ON'],
-      ['PRAGMA secure_delete = ON'],
-    ]),
-  );
-  for (let from = version; from < migrations.length; from++) {
-    const statements = [...migrations[from], `PRAGMA user_version = ${from + 1}`];
-    await db.batch(statements.map((sql) => /** @type {Statement} */ ([sql])));
-  }
-}

@@ -1,14 +1,21 @@
 /** @import { Database, Statement } from './database.js' */
-import { purgeCutoff } from '../journal/dates.js';
+import partition from 'lodash/partition.js';
+import { countdownAt, hasRunOut } from '../journal/countdown.js';
+import { removeEntries } from './entryRows.js';
+import { LIST } from './tables.js';
 
 const PAGES_PER_STEP = 64;
+const MARK_TABLES = ['highlights', 'bookmarks'];
+const DELETED = ['entries', ...MARK_TABLES]
+  .map((name) => `SELECT '${name}' AS kind, id, deletedAt FROM ${name} WHERE deletedAt IS NOT NULL`)
+  .join(' UNION ALL ');
 
 /**
  * FTS5 only masks a deleted row's words until its segments are merged. Merging them in short
  * transactions lets saves and searches go in between.
  * @param {Database} db
  */
-async function compactSearchIndex(db) {
+export async function compactSearchIndex(db) {
   // A negative count starts a merge of everything; FTS5 changes under two rows once it is done.
   for (let pages = -PAGES_PER_STEP, isDone = false; !isDone; pages = PAGES_PER_STEP) {
     const [[before], , [after]] = await db.batch([
@@ -22,16 +29,37 @@ async function compactSearchIndex(db) {
 
 /** @param {Database} db */
 export const journalPurge = (db) => ({
-  /** Removes for good whatever was deleted more than 30 days ago. */
+  /** Looks at the clock, and removes for good whatever has waited out its countdown. */
   async purge() {
-    const params = [purgeCutoff()];
-    const [expired] = await db.batch([
-      ['SELECT key FROM entries WHERE deletedAt < ?', params],
-      ['DELETE FROM search WHERE rowid IN (SELECT key FROM entries WHERE deletedAt < ?)', params],
-      ...['entries', 'links', 'highlights', 'bookmarks'].map(
-        (name) => /** @type {Statement} */ ([`DELETE FROM ${name} WHERE deletedAt < ?`, params]),
-      ),
-    ]);
-    if (expired.length > 0) await compactSearchIndex(db);
+    const expired = await db.transaction(async (connection) => {
+      const now = Date.now();
+      // A record that was brought back and deleted again has no countdown yet.
+      const rows = await connection.query(
+        `SELECT * FROM (${DELETED}) LEFT JOIN countdowns USING (id, deletedAt)`,
+      );
+      const [runOut, waiting] = partition(
+        rows.map((row) => ({ ...row, ...countdownAt(row, now) })),
+        hasRunOut,
+      );
+      const ids = runOut.map((row) => row.id);
+      await connection.batch([
+        ...removeEntries(ids),
+        ...MARK_TABLES.map(
+          (name) =>
+            /** @type {Statement} */ ([
+              `DELETE FROM ${name} WHERE id IN ${LIST}`,
+              [JSON.stringify(ids)],
+            ]),
+        ),
+        ['DELETE FROM countdowns WHERE TRUE'],
+        [
+          `INSERT OR REPLACE INTO countdowns SELECT value ->> 'id', value ->> 'deletedAt',
+            value ->> 'startedAt', value ->> 'seenAt', value ->> 'longestGap' FROM json_each(?)`,
+          [JSON.stringify(waiting)],
+        ],
+      ]);
+      return runOut;
+    });
+    if (expired.some((row) => row.kind === 'entries')) await compactSearchIndex(db);
   },
 });

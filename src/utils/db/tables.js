@@ -5,8 +5,11 @@ import { v4 as uuid } from 'uuid';
 /** @type {(now: string) => Stamps} */
 export const newStamps = (now) => ({ id: uuid(), createdAt: now, updatedAt: now, deletedAt: null });
 
-/** Turns an entry's id into the key that the search index, labels and links know it by. */
+/** Turns an entry's id into the key that the search index and the other tables know it by. */
 export const KEY_OF_ENTRY = '(SELECT key FROM entries WHERE id = ?)';
+
+export const IS_OF_LIVE_ENTRY =
+  'entryKey NOT IN (SELECT key FROM entries WHERE deletedAt IS NOT NULL)';
 
 /**
  * The columns of one kind of record, and a statement that writes one whole.
@@ -16,19 +19,15 @@ export const KEY_OF_ENTRY = '(SELECT key FROM entries WHERE id = ?)';
  */
 function table(name, fields, identity) {
   const columns = ['id', 'createdAt', 'updatedAt', 'deletedAt', ...fields];
-  const isOfEntry = fields.includes('entryId');
-  const written = [...columns, ...(identity ? [identity] : []), ...(isOfEntry ? ['entryKey'] : [])];
-  const values = written.map((column) => (column === 'entryKey' ? KEY_OF_ENTRY : '?'));
+  const written = identity ? [...columns, identity] : columns;
   const updated = written.filter((column) => column !== (identity ?? 'id'));
-  const sql = `INSERT INTO ${name} (${written}) VALUES (${values})
+  const sql = `INSERT INTO ${name} (${written}) VALUES (${written.map(() => '?')})
     ON CONFLICT (${identity ?? 'id'}) DO UPDATE SET ${updated.map((column) => `${column} = excluded.${column}`)}`;
   return {
+    columns,
     select: `SELECT ${columns} FROM ${name}`,
     /** @type {(record: Record<string, any>) => Statement} */
-    put: (record) => [
-      sql,
-      written.map((column) => record[column === 'entryKey' ? 'entryId' : column]),
-    ],
+    put: (record) => [sql, written.map((column) => record[column])],
   };
 }
 
@@ -42,8 +41,8 @@ export const ENTRIES = table('entries', [
   'prayerStatus',
   'answeredAt',
   'body',
+  'copyOf',
 ]);
-export const LINKS = table('links', ['entryId', 'translation', 'first', 'last', 'source']);
 export const HIGHLIGHTS = table('highlights', ['translation', 'verse', 'color'], 'kjvVerse');
 export const BOOKMARKS = table('bookmarks', ['translation', 'first', 'last', 'label']);
 export const READING_POSITION = table('readingPosition', ['translation', 'verse'], 'slot');

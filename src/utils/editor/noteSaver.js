@@ -1,70 +1,151 @@
-/** @import { Draft } from '../journal/records.js' */
+/** @import { Content, Draft, Edit, Saved, Version } from '../journal/records.js' */
 /** @import { QueueStatus } from './saveQueue.js' */
 import isEqual from 'lodash/isEqual.js';
-import { withinLimits } from '../journal/entry.js';
+import pickBy from 'lodash/pickBy.js';
+import { contentOf, isSameContent } from '../journal/entry.js';
 import { currentLinks } from '../journal/links.js';
+import { mergeEntry } from '../journal/merge.js';
+import { addTags } from '../journal/tags.js';
+import { createRemovalWatch } from './removalWatch.js';
 import { createSaveQueue } from './saveQueue.js';
 
 /**
- * Takes one note's form values to the database.
- * @param {object} options
- * @param {Draft} options.draft As the editor opened it.
- * @param {import('./typedReferences.js').NoteScanner} options.scanner
- * @param {(draft: Draft) => Promise<unknown>} options.write
- * @param {{park: (draft: Draft) => void, unpark: (id: string) => void}} options.parking
- *   Holds a draft in case the app ends before a write does.
- * @param {(status: QueueStatus) => void} options.onStatus
- * @param {(problems: string[]) => void} options.onLimits
+ * `origin` says whether the draft is blank, as stored, or left over from a save that never landed.
+ * @typedef {Edit & {origin: 'new' | 'stored' | 'parked'}} OpenedDraft
  */
-export function createNoteSaver({ draft, scanner, write, parking, onStatus, onLimits }) {
-  let storable = draft;
-  let fits = true;
-  let isClosed = false;
+
+/** @param {Draft} draft */
+const hasWords = ({ title, body, speaker, church, tags, tagText }) =>
+  [title, body, speaker, church, tagText, ...tags].some((text) => text.trim() !== '');
+
+/**
+ * Takes one note's form values to the database, and brings back what changed there meanwhile.
+ * @param {object} options
+ * @param {OpenedDraft} options.opened
+ * @param {import('./typedReferences.js').NoteScanner} options.scanner
+ * @param {(edit: Edit) => Promise<Saved>} options.write
+ * @param {Pick<import('../device/parking.js').Parking, 'park' | 'unpark'>} options.parking
+ * @param {(status: QueueStatus) => void} options.onStatus
+ * @param {(fields: Partial<Content>) => void} options.onMerged Must put these into the form at once.
+ */
+export function createNoteSaver({ opened, scanner, write, parking, onStatus, onMerged }) {
+  const { id } = opened.draft;
+  let values = opened.draft;
+  let { base, inFlight, versions = [], splitOff = [] } = opened;
+  let needsFirstVersion = opened.origin === 'stored' && hasWords(values);
   let timesParked = 0;
+  const watchRemovals = createRemovalWatch();
+
+  /** A tag that is typed and not yet entered is meant too. @type {(draft: Draft) => Draft} */
+  const storable = (draft) => {
+    const { tags, rest } = addTags(draft.tags, draft.tagText);
+    const links = currentLinks(draft.links, scanner.passagesIn(draft));
+    return { ...draft, tags, tagText: rest, links };
+  };
+  /** The passage that a new note was started from is no reason to keep it. @param {Draft} draft */
+  const isEmptied = (draft) =>
+    !hasWords(draft) &&
+    (draft.links.length === 0 ||
+      (opened.origin === 'new' && isEqual(draft.links, opened.draft.links)));
+  /** @type {(draft: Draft) => Edit} */
+  const editOf = (draft) => ({
+    draft,
+    base,
+    inFlight,
+    versions,
+    splitOff,
+    isEmptied: isEmptied(draft),
+  });
+
+  /** Returns the base of the next save. @type {(sent: Draft, stored: Draft) => Draft} */
+  function takeIn(sent, stored) {
+    if (stored.deletedAt || isSameContent(sent, stored)) return stored;
+    const { entry, copy } = mergeEntry(sent, values, stored);
+    // Keys pressed during the write clash with it. The next save will meet that, and make the copy.
+    if (copy) return sent;
+    const shown = contentOf(values);
+    onMerged(
+      pickBy(
+        contentOf(entry),
+        (value, field) => !isEqual(value, shown[/** @type {keyof Content} */ (field)]),
+      ),
+    );
+    return stored;
+  }
+
+  /** @param {Draft} draft */
+  async function writeDraft(draft) {
+    const [edit, parkedBefore] = [editOf(draft), timesParked];
+    inFlight = draft;
+    const saved = await write(edit).catch((error) => {
+      inFlight = edit.inFlight;
+      throw error;
+    });
+    inFlight = undefined;
+    versions = versions.slice(edit.versions?.length);
+    splitOff = splitOff.slice(edit.splitOff?.length);
+    base = saved.draft ? takeIn(draft, saved.draft) : draft;
+    // What was parked during this write is newer than it, and stays.
+    if (timesParked === parkedBefore) parking.unpark(id);
+  }
+
+  async function park() {
+    const unsaved = queue.unsaved();
+    if (!unsaved) return true;
+    timesParked += 1;
+    return parking.park(editOf(unsaved));
+  }
 
   const queue = createSaveQueue({
-    read: () => ({
-      ...storable,
-      links: currentLinks(storable.links, scanner.passagesIn(storable)),
-    }),
-    async write(latest) {
-      const parkedBefore = timesParked;
-      await write(latest);
-      // Left parked, an older draft would replace these words at the next start.
-      if (timesParked === parkedBefore) parking.unpark(draft.id);
-    },
+    read: () => storable(values),
+    write: writeDraft,
+    onOverdue: park,
     onStatus(status) {
-      if (status.state === 'clean') parking.unpark(draft.id);
+      if (status.state === 'clean') parking.unpark(id);
       onStatus(status);
     },
   });
 
+  /** @param {Version} version */
+  function keep(version) {
+    versions = [...versions, version];
+    queue.rewrite();
+  }
+
   return {
     flush: queue.flush,
-    /** For a draft that was opened from its parking place. */
-    saveAsOpened: queue.rewrite,
-    /** @param {Draft} values */
-    take(values) {
-      const { draft: next, problems } = withinLimits(values, storable);
-      if (!fits || problems.length > 0) onLimits(problems);
-      fits = problems.length === 0;
-      if (isEqual(next, storable)) return;
-      storable = next;
+    /** Saves though nothing was typed, which also brings back what changed in the database. */
+    resave: queue.rewrite,
+    /** Resolves to whether all that is unsaved is now parked. */
+    park,
+    /** @param {Draft} next */
+    take(next) {
+      if (isEqual(next, values)) return;
+      if (needsFirstVersion) keep({ content: opened.draft, isBeforeRemoval: false });
+      needsFirstVersion = false;
+      const losing = watchRemovals(values, next);
+      if (losing) keep({ content: storable({ ...values, ...losing }), isBeforeRemoval: true });
+      values = { ...next };
       queue.changed();
+    },
+    /** Adds the note as it stands to its history. */
+    keepVersion: () => keep({ content: storable(values), isBeforeRemoval: true }),
+    /** New notes, stored together with the change that takes their text out of this one. @param {Draft[]} notes */
+    addNotes(notes) {
+      splitOff = [...splitOff, ...notes.map(storable)];
+      queue.rewrite();
     },
     /** The app may be about to end. */
     suspend() {
-      const unsaved = queue.unsaved();
-      if (!unsaved) return;
       queue.flush();
-      timesParked += 1;
-      parking.park(unsaved);
+      park();
     },
-    readyToLeave: async () => isClosed || ((await queue.flush()) && fits),
-    close() {
-      isClosed = true;
+    /** Stops saving. What is parked stays parked. */
+    close: queue.close,
+    /** The note was deleted. */
+    discard() {
       queue.close();
-      parking.unpark(draft.id);
+      parking.unpark(id);
     },
   };
 }

@@ -7,6 +7,8 @@ import { describeFailure } from '../journal/failure.js';
 
 const PAUSE_MS = 300;
 const LONGEST_WAIT_MS = 1000;
+// Longer than a save takes to start and land when all is well.
+const OVERDUE_MS = 1300;
 const RETRY_MS = 2000;
 
 /**
@@ -16,8 +18,9 @@ const RETRY_MS = 2000;
  * @param {() => T} options.read Called when a write starts, so a keystroke costs nothing here.
  * @param {(value: T) => Promise<unknown>} options.write
  * @param {(status: QueueStatus) => void} options.onStatus
+ * @param {() => void} options.onOverdue A change is still unwritten, as its write waits or fails.
  */
-export function createSaveQueue({ read, write, onStatus }) {
+export function createSaveQueue({ read, write, onStatus, onOverdue }) {
   /** @type {T | undefined} */
   let stored = read();
   let isDirty = false;
@@ -28,6 +31,7 @@ export function createSaveQueue({ read, write, onStatus }) {
   let writing;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let retry;
+  const overdue = debounce(onOverdue, OVERDUE_MS, { maxWait: OVERDUE_MS });
 
   /** @param {QueueStatus} next */
   const report = (next) => {
@@ -37,23 +41,26 @@ export function createSaveQueue({ read, write, onStatus }) {
   async function writeLatest() {
     isDirty = false;
     try {
-      const value = read();
-      if (!isEqual(value, stored)) await write(value);
+      const [value, last] = [read(), stored];
+      // Now, so that a `rewrite` during the write is not forgotten.
       stored = value;
+      if (!isEqual(value, last)) await write(value);
+      overdue.cancel();
+      if (isDirty) overdue();
       report({ state: isDirty ? 'pending' : 'clean' });
       return true;
     } catch (error) {
-      isDirty = true;
+      [isDirty, stored] = [true, undefined];
       report({ state: 'failed', failure: describeFailure(error) });
       if (!isClosed) retry = setTimeout(flush, RETRY_MS);
       return false;
     }
   }
 
-  /** Resolves to whether everything typed before the call is stored. @returns {Promise<boolean>} */
+  /** Resolves to whether everything typed before the call is stored, or was given up. @returns {Promise<boolean>} */
   async function flush() {
     while (writing) await writing;
-    if (!isDirty || isClosed) return !isDirty;
+    if (!isDirty || isClosed) return true;
     flushSoon.cancel();
     clearTimeout(retry);
     writing = writeLatest().finally(() => (writing = undefined));
@@ -65,6 +72,7 @@ export function createSaveQueue({ read, write, onStatus }) {
     isDirty = true;
     if (status.state === 'clean') report({ state: 'pending' });
     flushSoon();
+    overdue();
   }
 
   return {
@@ -80,6 +88,7 @@ export function createSaveQueue({ read, write, onStatus }) {
     /** Stops for good: the note was deleted, or its writer chose to leave it unsaved. */
     close() {
       isClosed = true;
+      overdue.cancel();
       flushSoon.cancel();
       clearTimeout(retry);
     },

@@ -2,9 +2,6 @@ import dayjs from 'dayjs';
 
 // Calendar dates are YYYY-MM-DD text. Day.js reads that form as local time, so none passes through UTC.
 
-export const KEEP_DELETED_DAYS = 30;
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 /** @param {Date | string} [moment] */
 export const localDate = (moment) => dayjs(moment).format('YYYY-MM-DD');
 
@@ -17,6 +14,9 @@ export const dayOfYear = (date) => dayjs(date).diff(dayjs(date).startOf('year'),
 /** "5 Jan 2027" @param {string} date */
 export const formatDate = (date) => dayjs(date).format('D MMM YYYY');
 
+/** "5 Jan 2027, 10:42 am" @param {string} moment */
+export const formatMoment = (moment) => dayjs(moment).format('D MMM YYYY, h:mm a');
+
 /** "Tuesday 5 January" @param {string} date */
 export const formatWeekday = (date) => dayjs(date).format('dddd D MMMM');
 
@@ -24,9 +24,6 @@ export const msUntilTomorrow = () => dayjs().add(1, 'day').startOf('day').diff(d
 
 export const timestamp = () => new Date().toISOString();
 
-/** Records deleted before this moment are past saving. */
-export const purgeCutoff = () => new Date(Date.now() - KEEP_DELETED_DAYS * DAY_MS).toISOString();
-
-/** @param {string} deletedAt */
-export const daysUntilPurge = (deletedAt) =>
-  Math.max(1, Math.ceil(KEEP_DELETED_DAYS - (Date.now() - Date.parse(deletedAt)) / DAY_MS));
+/** A time that is still to come is a wrong clock's, and beats nothing. @type {(one: {updatedAt: string}, other: {updatedAt: string}) => boolean} */
+export const isWrittenLater = (one, other) =>
+  one.updatedAt > other.updatedAt && one.updatedAt <= timestamp();

@@ -1,75 +1,9 @@
 /** @import { Passage } from '../scripture/numbering.js' */
-/** @import { Draft, EntryFields, EntryType } from './records.js' */
+/** @import { Content, Draft, EntryFields, EntryType, Note } from './records.js' */
+import isEqual from 'lodash/isEqual.js';
+import sortBy from 'lodash/sortBy.js';
 import { v4 as uuid } from 'uuid';
 import { formatDate, localDate } from './dates.js';
-import { counted, formatNumber } from './wording.js';
-
-export const MAX_TAGS = 10;
-const MAX_LENGTH = {
-  title: 120,
-  body: 50000,
-  speaker: 120,
-  church: 120,
-  tag: 40,
-  label: 120,
-};
-
-/**
- * Why a text is too long for its field, or undefined if it fits. An emoji counts as one character.
- * @param {keyof typeof MAX_LENGTH} field
- * @param {string} text
- */
-export function lengthProblem(field, text) {
-  const limit = MAX_LENGTH[field];
-  if (text.length <= limit) return undefined;
-  const over = text.replace(/[\ud800-\udbff][\udc00-\udfff]/g, '.').length - limit;
-  if (over <= 0) return undefined;
-  const name = field === 'body' ? 'note' : field;
-  return `The ${name} is ${counted(over, 'character')} over the limit of ${formatNumber(limit)}.`;
-}
-
-/**
- * What can be stored of a form. A field over its limit is never cut: it keeps its last value that fitted.
- * @param {Draft} values
- * @param {Draft} lastStorable
- */
-export function withinLimits(values, lastStorable) {
-  const draft = { ...values };
-  const problems = [];
-  for (const field of /** @type {const} */ (['title', 'body', 'speaker', 'church'])) {
-    const problem = lengthProblem(field, values[field]);
-    if (!problem) continue;
-    problems.push(problem);
-    draft[field] = lastStorable[field];
-  }
-  return { draft, problems };
-}
-
-/**
- * Adds comma-separated tags. Whatever could not be added comes back as `rest`, with the reason.
- * @param {string[]} current
- * @param {string} typed
- * @returns {{tags: string[], rest: string, problem?: string}}
- */
-export function addTags(current, typed) {
-  const tags = [...current];
-  const wanted = typed.split(',').map((tag) =>
-    tag
-      .replace(/^[\s#]+/, '')
-      .replace(/\s+/g, ' ')
-      .trim(),
-  );
-  for (const [index, tag] of wanted.entries()) {
-    if (!tag || tags.some((each) => each.toLowerCase() === tag.toLowerCase())) continue;
-    const problem =
-      tags.length >= MAX_TAGS
-        ? `A note can have up to ${MAX_TAGS} tags. Remove one to add another.`
-        : lengthProblem('tag', tag);
-    if (problem) return { tags, rest: wanted.slice(index).join(', '), problem };
-    tags.push(tag);
-  }
-  return { tags, rest: '' };
-}
 
 /** @param {string} sermonDate */
 const defaultTitle = (sermonDate) => `Untitled note, ${formatDate(sermonDate)}`;
@@ -77,6 +11,8 @@ const defaultTitle = (sermonDate) => `Untitled note, ${formatDate(sermonDate)}`;
 /** @type {(type: EntryType, passage?: Passage) => Draft} */
 export const blankDraft = (type, passage) => ({
   id: uuid(),
+  copyOf: null,
+  deletedAt: null,
   type,
   title: '',
   body: '',
@@ -84,18 +20,62 @@ export const blankDraft = (type, passage) => ({
   speaker: '',
   church: '',
   tags: [],
-  prayerStatus: null,
   answeredAt: null,
   links: passage ? [{ ...passage, source: 'picked' }] : [],
+  tagText: '',
 });
 
 /**
- * The fields as they are stored: always titled, and with a prayer status only on a prayer.
- * @param {EntryFields} fields
+ * What its writer put in a note, in the one spelling that notes are compared in. A stand-in title
+ * is no title, so that it follows the date.
+ * @param {Content} note
+ * @returns {Content}
+ */
+export function contentOf({
+  type,
+  title,
+  body,
+  sermonDate,
+  speaker,
+  church,
+  tags,
+  answeredAt,
+  links,
+}) {
+  return {
+    type,
+    title: title.trim() && title !== defaultTitle(sermonDate) ? title : '',
+    body,
+    sermonDate,
+    speaker: speaker.trim(),
+    church: church.trim(),
+    tags,
+    answeredAt,
+    links: sortBy(links, ['first', 'last', 'translation', 'source']).map(
+      ({ translation, first, last, source }) => ({ translation, first, last, source }),
+    ),
+  };
+}
+
+/** @type {(one: Content, other: Content) => boolean} */
+export const isSameContent = (one, other) =>
+  one.body === other.body && isEqual(contentOf(one), contentOf(other));
+
+/** @type {(one: Note, other: Note) => boolean} */
+export const isSameNote = (one, other) =>
+  one.deletedAt === other.deletedAt && isSameContent(one, other);
+
+/** @param {Pick<Content, 'type' | 'answeredAt'>} note */
+export const prayerStatusOf = ({ type, answeredAt }) =>
+  type === 'prayer' ? (answeredAt ? 'answered' : 'open') : null;
+
+/**
+ * The fields as they are stored: always titled, and with a prayer status only on a prayer. The date
+ * of an answer stays whatever the type, in case the note becomes a prayer again.
+ * @param {Omit<Content, 'links'>} fields
  * @returns {EntryFields}
  */
 export function storedFields({ type, title, body, sermonDate, speaker, church, tags, answeredAt }) {
-  const isPrayer = type === 'prayer';
   return {
     type,
     title: title.trim() ? title : defaultTitle(sermonDate),
@@ -104,11 +84,7 @@ export function storedFields({ type, title, body, sermonDate, speaker, church, t
     speaker: speaker.trim(),
     church: church.trim(),
     tags,
-    prayerStatus: isPrayer ? (answeredAt ? 'answered' : 'open') : null,
-    answeredAt: isPrayer ? answeredAt : null,
+    prayerStatus: prayerStatusOf({ type, answeredAt }),
+    answeredAt,
   };
 }
-
-/** A stand-in title is shown as a placeholder, so that it follows the date. @param {Draft} draft */
-export const withoutDefaultTitle = (draft) =>
-  draft.title === defaultTitle(draft.sermonDate) ? { ...draft, title: '' } : draft;

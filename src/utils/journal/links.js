@@ -7,7 +7,7 @@ const without = (links, passage) => links.filter((link) => toOsis(link) !== toOs
 
 /**
  * An entry's links once its text has been read: typed ones in the text's order, then those that were
- * picked or dismissed. A link that is already known keeps its translation.
+ * picked. A link that is already known keeps its translation, and a dismissal goes with its text.
  * @param {Link[]} known
  * @param {Passage[]} typed
  * @returns {Link[]}
@@ -20,21 +20,27 @@ export function currentLinks(known, typed) {
     const osis = toOsis(passage);
     links.set(osis, knownByOsis.get(osis) ?? { ...passage, source: 'typed' });
   }
-  for (const [osis, link] of knownByOsis) if (link.source !== 'typed') links.set(osis, link);
+  for (const [osis, link] of knownByOsis) if (link.source === 'picked') links.set(osis, link);
   return [...links.values()];
 }
 
-/** @type {(links: Link[], passage: Passage) => Link[]} */
-export const pickPassage = (links, passage) => [
+/** @type {(typed: Passage[], passage: Passage) => boolean} */
+const isTyped = (typed, passage) => typed.some((each) => toOsis(each) === toOsis(passage));
+
+/** A passage that is in the text comes back as typed, and so goes with it. @type {(links: Link[], passage: Passage, typed: Passage[]) => Link[]} */
+export const pickPassage = (links, passage, typed) => [
   ...without(links, passage),
-  { ...passage, source: 'picked' },
+  { ...passage, source: isTyped(typed, passage) ? 'typed' : 'picked' },
 ];
 
 /** @type {(links: Link[], passage: Passage, typed: Passage[]) => Link[]} */
 export const removePassage = (links, passage, typed) =>
-  typed.some((each) => toOsis(each) === toOsis(passage))
+  isTyped(typed, passage)
     ? [...without(links, passage), { ...passage, source: 'dismissed' }]
     : without(links, passage);
+
+/** Undoes `removePassage`. @type {(links: Link[], link: Link) => Link[]} */
+export const putBack = (links, link) => [...without(links, link), link];
 
 /** @param {Link[]} links */
 export const shownLinks = (links) => links.filter((link) => link.source !== 'dismissed');

@@ -16,9 +16,22 @@
  * @property {string | null} answeredAt
  *
  * @typedef {Passage & {source: typeof LINK_SOURCES[number]}} Link
- * @typedef {EntryFields & {id: string, links: Link[]}} Draft What the editor reads and saves.
- * @typedef {{draft: Draft, base?: Draft}} Edit A draft with what it was made from.
- * @typedef {EntryFields & Stamps & {links: (Link & Stamps)[]}} Entry
+ * @typedef {Omit<EntryFields, 'prayerStatus'> & {links: Link[]}} Content What a person wrote and chose.
+ * @typedef {Content & {id: string, copyOf: string | null, deletedAt: string | null}} Note What is merged.
+ * @typedef {Note & EntryFields & Stamps} Entry What is stored.
+ * @typedef {Note & {tagText: string}} Draft What the editor holds, with what is left in its Tags field.
+ *
+ * @typedef {object} Edit What the editor saves, or parks until it can.
+ * @property {Draft} draft
+ * @property {Draft} [base] As it was last known to be stored.
+ * @property {Draft} [inFlight] A save that may have landed since.
+ * @property {Version[]} [versions] For its history.
+ * @property {Draft[]} [splitOff] New notes that hold text taken out of it.
+ * @property {boolean} [isEmptied]
+ * @typedef {{draft: Draft | null, copyId?: string}} Saved What is now stored, if anything is.
+ *
+ * @typedef {{content: Content, isBeforeRemoval: boolean}} Version
+ * @typedef {{key: number, keptAt: string, isBeforeRemoval: number, opening: string, length: number}} VersionSummary
  *
  * @typedef {typeof HIGHLIGHT_COLORS[number]} HighlightColor
  * @typedef {Stamps & {translation: Translation, verse: number, color: HighlightColor}} Highlight
@@ -32,7 +45,8 @@
  * @property {ReadingPosition | null} readingPosition
  *
  * @typedef {Pick<Draft, 'id' | 'type' | 'title' | 'sermonDate' | 'answeredAt'>
- *   & {deletedAt: string | null, excerpt: string}} EntrySummary A row of a list.
+ *   & {excerpt: string, originalTitle: string | null, daysLeft?: number}} EntrySummary A row of a list.
+ *   Only a copy has an `originalTitle`, which is empty once its original has gone.
  * @typedef {object} EntryFilter
  * @property {'newest' | 'prayers' | 'deleted'} [list]
  * @property {string} [query]

@@ -1,0 +1,86 @@
+/** @import { Draft } from '../../utils/journal/records.js' */
+import isEqual from 'lodash/isEqual.js';
+import { useEffect, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { WrappingRow } from '../../components/ControlRows.js';
+import { themedStyles } from '../../components/theme.js';
+import { splitNote } from '../../utils/editor/splitNote.js';
+import { lengthProblems } from '../../utils/journal/limits.js';
+import { RADIUS, SPACE } from '../../utils/theme/tokens.js';
+
+/** @param {{message: string, action: string, onPress: () => void}} props */
+function Problem({ message, action, onPress }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="always"
+      style={styles.problem}
+      contentContainerStyle={styles.content}
+    >
+      <AppText role="alert" aria-live="polite" variant="detail" tone="danger">
+        {message}
+      </AppText>
+      <WrappingRow>
+        <Button kind="plain" label={action} onPress={onPress} />
+      </WrappingRow>
+    </ScrollView>
+  );
+}
+
+/** @param {{failure: import('../../utils/journal/failure.js').Failure, onCopy: () => void}} props */
+export const SaveFailure = ({ failure, onCopy }) => (
+  <Problem
+    message={`${failure.message} Your text is still here, and the app keeps trying.`}
+    action="Copy text"
+    onPress={onCopy}
+  />
+);
+
+/** @param {Draft} draft */
+function overLimitOf(draft) {
+  const problems = lengthProblems(draft);
+  return problems.length > 0 ? { problems, partCount: splitNote(draft).length } : undefined;
+}
+
+/** @param {import('react-hook-form').UseFormReturn<Draft>} form */
+export function useOverLimit(form) {
+  const [overLimit, setOverLimit] = useState(() => overLimitOf(form.getValues()));
+  useEffect(() => {
+    let shown = overLimitOf(form.getValues());
+    return form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const next = overLimitOf(values);
+        if (!isEqual(next, shown)) setOverLimit((shown = next));
+      },
+    });
+  }, [form]);
+  return overLimit;
+}
+
+/** @param {{problems: string[], partCount: number, onSplit: () => void}} props */
+export const OverLimit = ({ problems, partCount, onSplit }) => (
+  <Problem
+    message={[...problems, 'Every word is kept.'].join(' ')}
+    action={
+      partCount === 1
+        ? 'Move the rest into the note'
+        : `Split into ${partCount === 2 ? 'two' : partCount} notes`
+    }
+    onPress={onSplit}
+  />
+);
+
+const useStyles = themedStyles(({ colors }) => ({
+  problem: {
+    flexGrow: 0,
+    maxHeight: '30%',
+    marginHorizontal: SPACE.gutter,
+    borderWidth: 1,
+    borderColor: colors.danger,
+    borderRadius: RADIUS.control,
+  },
+  content: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md },
+}));

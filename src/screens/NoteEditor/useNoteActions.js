@@ -1,0 +1,56 @@
+/** @import { Autosave } from '../../hooks/useAutosave.js' */
+/** @import { Content, Draft } from '../../utils/journal/records.js' */
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useSetDeleted } from '../../hooks/useEntries.js';
+import { useNotify } from '../../hooks/useNotices.js';
+import { splitNote } from '../../utils/editor/splitNote.js';
+import { formatMoment } from '../../utils/journal/dates.js';
+
+/**
+ * What can be done to the open note as a whole.
+ * @param {import('react-hook-form').UseFormReturn<Draft>} form
+ * @param {Autosave['saver']} saver
+ * @param {(fields: Partial<Content>) => void} setFields
+ */
+export function useNoteActions(form, saver, setFields) {
+  const navigation = useNavigation();
+  const notify = useNotify();
+  const setDeleted = useSetDeleted();
+
+  /** @param {Content} content */
+  function replaceText({ title, body }) {
+    saver.keepVersion();
+    setFields({ title, body });
+  }
+
+  return {
+    /** @type {(version: Content, keptAt: string) => void} */
+    restoreVersion(version, keptAt) {
+      const before = { ...form.getValues() };
+      replaceText(version);
+      notify({
+        message: `Restored the version of ${formatMoment(keptAt)}`,
+        undo: () => replaceText(before),
+        isLocal: true,
+      });
+    },
+
+    async split() {
+      const [{ title, speaker, church, body }, ...others] = splitNote(form.getValues());
+      saver.addNotes(others);
+      setFields({ title, speaker, church, body });
+      const last = others.at(-1);
+      if (!last || !(await saver.flush())) return;
+      // Writing goes on at the end, which is now in the last part.
+      navigation.dispatch(StackActions.replace('Note', { id: last.id }));
+      notify({ message: `Split into ${others.length + 1} notes. This is the last.` });
+    },
+
+    async deleteNote() {
+      await saver.flush();
+      if ((await setDeleted({ id: form.getValues('id'), isDeleted: true })).error) return;
+      saver.discard();
+      navigation.goBack();
+    },
+  };
+}
