@@ -1,4 +1,6 @@
-const HANDOVER_TRIES = 50;
+import { JournalError, STORAGE_FULL } from '../journal/failure.js';
+import { onceReleased } from './heldFiles.web.js';
+
 const PROBE = '.opfs-sahpool-sync-check';
 
 /**
@@ -28,17 +30,13 @@ export async function openJournalPool(sqlite3) {
     preserveOnInitFailure: true,
     forceReinitIfPreviouslyFailed: true,
   };
-  for (let tries = 1; ; tries++) {
-    try {
-      const pool = await sqlite3.installOpfsSAHPoolVfs(options);
-      // A first start that was cut short can leave too few files for a database and its rollback journal.
-      await pool.reserveMinimumCapacity(4);
-      return pool;
-    } catch (error) {
-      // A closed tab gives up its lock a moment before its files.
-      const isHeld = error instanceof DOMException && error.name === 'NoModificationAllowedError';
-      if (!isHeld || tries === HANDOVER_TRIES) throw error;
-      await new Promise((resolve) => setTimeout(resolve, 100));
-    }
+  try {
+    const pool = await onceReleased(() => sqlite3.installOpfsSAHPoolVfs(options));
+    // A first start that was cut short can leave too few files for a database and its rollback journal.
+    await pool.reserveMinimumCapacity(4);
+    return pool;
+  } catch (error) {
+    const isFull = error instanceof DOMException && error.name === 'QuotaExceededError';
+    throw isFull ? new JournalError(STORAGE_FULL, 'full') : error;
   }
 }

@@ -1,14 +1,78 @@
-const PARKED = 'draft:';
+// A browser parks in two places. Only localStorage can be written while a tab closes, but Chromium
+// takes five seconds or more to put it on disk, so only a file survives a kill.
+/** @import { ParkingRecord } from './parkingRecords.web.js' */
+import { wrap } from 'comlink';
+import { isEdit, parseParked } from './parkedText.js';
+import { parseRecords, withRecord } from './parkingRecords.web.js';
+
+const KEY = 'parked';
+// Version 0.1.0 parked each bare draft under a key of its own.
+const BARE_DRAFT = 'draft:';
+
+const readLocal = () => parseRecords(localStorage.getItem(KEY)) ?? [];
+
+/** @returns {ParkingRecord[]} */
+const readBareDrafts = () =>
+  Object.keys(localStorage)
+    .filter((key) => key.startsWith(BARE_DRAFT))
+    .map((key) => ({ draft: parseParked(localStorage.getItem(key)) }))
+    .filter(isEdit)
+    .map((edit) => ({ id: edit.draft.id, revision: 0, edit }));
+
+/** @param {ParkingRecord} record */
+function putLocal(record) {
+  try {
+    if (!record.edit) localStorage.removeItem(BARE_DRAFT + record.id);
+    localStorage.setItem(KEY, JSON.stringify(withRecord(readLocal(), record)));
+  } catch {
+    // It has a small limit of its own, and the file may still have room.
+  }
+}
+
+/** A worker of its own, so that a busy database never holds it up. */
+function startFileWorker() {
+  const thread = new Worker(new URL('./parkingWorker.web.js', import.meta.url), { type: 'module' });
+  /** @type {import('comlink').Remote<import('./parkingWorker.web.js').ParkingWorker>} */
+  const worker = wrap(thread);
+  /** @type {Promise<never>} */
+  const crashed = new Promise((_, reject) => (thread.onerror = reject));
+  return {
+    read: () => Promise.race([worker.read(), crashed]).catch(() => []),
+    /** @param {ParkingRecord} record */
+    put: (record) =>
+      Promise.race([worker.put(record), crashed]).then(
+        () => true,
+        () => false,
+      ),
+  };
+}
 
 /** @type {typeof import('./parking.js').openParking} */
-export const openParking = async () => ({
-  all: () =>
-    Object.entries(localStorage).flatMap(([key, json]) =>
-      key.startsWith(PARKED) ? { draft: JSON.parse(json) } : [],
-    ),
-  async park({ draft }) {
-    localStorage.setItem(PARKED + draft.id, JSON.stringify(draft));
-    return true;
-  },
-  unpark: (id) => localStorage.removeItem(PARKED + id),
-});
+export const openParking = async () => {
+  const file = startFileWorker();
+  const found = [...(await file.read()), ...readLocal(), ...readBareDrafts()];
+  found.sort((a, b) => a.revision - b.revision);
+  const latest = new Map(found.map((record) => [record.id, record]));
+  let revision = found.at(-1)?.revision ?? 0;
+
+  /** @param {ParkingRecord} record */
+  function put(record) {
+    latest.set(record.id, record);
+    putLocal(record);
+    return file.put(record);
+  }
+
+  // Brings the place that was left behind up to date, which also clears unparked words from it.
+  for (const record of latest.values()) {
+    const copies = found.filter(({ id }) => id === record.id);
+    if (copies.some((copy) => copy.edit && copy.revision < record.revision)) put(record);
+  }
+
+  return {
+    all: () => [...latest.values()].flatMap(({ edit }) => edit ?? []),
+    park: (edit) => put({ id: edit.draft.id, revision: ++revision, edit }),
+    unpark(id) {
+      if (latest.get(id)?.edit) put({ id, revision: ++revision });
+    },
+  };
+};
