@@ -1,0 +1,106 @@
+// What each folder of src/ may import. Anything that is not listed here is refused.
+import boundaries from 'eslint-plugin-boundaries';
+
+const PURE = ['editor', 'backup', 'search', 'journal', 'scripture', 'theme'];
+
+/** Plain JavaScript, which runs on phones, in browsers and in Node. Any folder may use these. */
+const PURE_PACKAGES = ['dayjs', 'fastest-levenshtein', 'lodash', 'node-diff3', 'uuid', 'zod'];
+const VIEW_PACKAGES = [
+  'react',
+  'react-native',
+  'react-native-keyboard-controller',
+  'react-native-safe-area-context',
+];
+
+const FOLDERS = {
+  navigation: {
+    path: 'src/navigation',
+    folders: ['screen', 'components', 'hooks', ...PURE],
+    packages: [...VIEW_PACKAGES, '@react-navigation/*'],
+  },
+  // Each screen's folder stands alone, so one screen cannot import another.
+  screen: {
+    path: 'src/screens/*',
+    folders: ['components', 'hooks', ...PURE],
+    packages: [...VIEW_PACKAGES, '@react-navigation/native', 'react-hook-form', 'textarea-caret'],
+  },
+  components: {
+    path: 'src/components',
+    folders: PURE,
+    packages: [...VIEW_PACKAGES, '@react-native-community/datetimepicker', 'lucide-react-native'],
+  },
+  hooks: {
+    path: 'src/hooks',
+    folders: ['redux', ...PURE],
+    packages: [
+      'react',
+      'react-hook-form',
+      'react-redux',
+      '@react-navigation/native',
+      '@reduxjs/toolkit',
+    ],
+  },
+  redux: { path: 'src/redux', folders: PURE, packages: ['@reduxjs/toolkit'] },
+  device: {
+    path: 'src/utils/device',
+    folders: ['db', ...PURE],
+    packages: [
+      'react-native',
+      'react-native-blob-util',
+      'react-native-share',
+      '@op-engineering/op-sqlite',
+      '@react-native-clipboard/clipboard',
+      '@react-native-documents/picker',
+      '@sqlite.org/sqlite-wasm',
+      'comlink',
+    ],
+  },
+  db: { path: 'src/utils/db', folders: PURE },
+  editor: { path: 'src/utils/editor', folders: ['search', 'journal', 'scripture'] },
+  backup: { path: 'src/utils/backup', folders: ['search', 'journal', 'scripture'] },
+  search: { path: 'src/utils/search', folders: ['journal', 'scripture'] },
+  journal: { path: 'src/utils/journal', folders: ['scripture', 'theme'] },
+  scripture: { path: 'src/utils/scripture' },
+  theme: { path: 'src/utils/theme' },
+};
+
+const allowed = Object.entries(FOLDERS).map(([type, { folders = [], packages = [] }]) => ({
+  from: { element: { type } },
+  allow: [
+    { dependency: { relationship: { to: 'internal' } } },
+    ...folders.map((folder) => ({ to: { element: { type: folder } } })),
+    { to: { module: { origin: 'external', source: [...PURE_PACKAGES, ...packages] } } },
+  ],
+}));
+
+const neverTheStore = {
+  disallow: { to: { element: { type: 'redux', fileInternalPath: 'store.js' } } },
+  message: 'The store is handed down, never imported.',
+};
+
+export const importRules = {
+  files: ['src/**/*.{js,jsx,mjs,cjs}'],
+  ignores: ['**/*.test.js'],
+  plugins: { boundaries },
+  settings: {
+    'boundaries/elements': Object.entries(FOLDERS).map(([type, { path }]) => ({
+      type,
+      pattern: path,
+      partialMatch: false,
+    })),
+  },
+  rules: {
+    'boundaries/no-unknown-files': 'error',
+    'boundaries/dependencies': [
+      'error',
+      {
+        default: 'disallow',
+        checkAllOrigins: true,
+        checkUnknownLocals: true,
+        checkInternals: true,
+        message: 'This folder may not import {{dependency.source}}. See scripts/importRules.js.',
+        policies: [...allowed, neverTheStore],
+      },
+    ],
+  },
+};
