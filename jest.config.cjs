@@ -1,5 +1,8 @@
 const ESM_PACKAGES =
-  '(jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|lucide-react-native|uuid|immer|react-redux|@reduxjs|standard-navigation';
+  '(jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|lucide-react-native|uuid|immer|react-redux|@reduxjs|standard-navigation|node-diff3';
+// Tests of the whole app, and of the folders that use React, run as a phone. All others are logic.
+const PHONE_FOLDERS = 'navigation|screens|components|hooks';
+
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/test-results'],
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
@@ -12,13 +15,14 @@ module.exports = {
     {
       ...shared,
       displayName: 'logic',
-      testMatch: ['<rootDir>/src/{utils,screens}/**/*.test.js', '<rootDir>/scripts/**/*.test.js'],
+      testMatch: ['<rootDir>/*/**/*.test.js'],
+      testPathIgnorePatterns: ['/node_modules/', `<rootDir>/(e2e|src/(${PHONE_FOLDERS}))/`],
     },
     {
       ...shared,
       displayName: 'phone',
       preset: '@react-native/jest-preset',
-      testMatch: ['<rootDir>/App.test.js', '<rootDir>/src/navigation/*.test.js'],
+      testMatch: ['<rootDir>/*.test.js', `<rootDir>/src/@(${PHONE_FOLDERS})/**/*.test.js`],
       setupFiles: ['<rootDir>/test/nativeModules.js'],
     },
   ],
