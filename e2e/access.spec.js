@@ -26,7 +26,19 @@ const TOUR = {
       .click()
       .then(() => button(page, 'Insert text').waitFor()),
   details: (page) => press(page, 'Details'),
-  picker: (page) => press(page, 'Done', 'Add passage', 'Psalms'),
+  history: async (page) => {
+    await field(page, 'Speaker').fill('A visitor');
+    await press(page, 'History');
+    await page.getByTestId('version-row').waitFor();
+  },
+  version: (page) =>
+    page
+      .getByTestId('version-row')
+      .click()
+      .then(() => button(page, 'Restore this version').waitFor()),
+  tooLong: (page) =>
+    press(page, 'Close').then(() => field(page, 'Title').fill('All things for good. '.repeat(6))),
+  picker: (page) => press(page, 'Move the rest into the note', 'Add passage', 'Psalms'),
   reader: (page) => press(page, 'Close', 'Romans 8:28–30').then(() => verse(page, 28).waitFor()),
   verse: (page) =>
     verse(page, 28)

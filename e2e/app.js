@@ -25,6 +25,12 @@ export async function writeNote(page, body, title = '') {
   await saved(page);
 }
 
+export const asFile = (contents) => ({
+  name: 'backup.json',
+  mimeType: 'application/json',
+  buffer: Buffer.from(contents),
+});
+
 export async function restore(page, file) {
   await page.goto('/settings');
   const chooser = page.waitForEvent('filechooser');

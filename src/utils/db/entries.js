@@ -47,7 +47,7 @@ async function saveEdit(connection, edit) {
     statements.push(['UPDATE entries SET tagText = ? WHERE id = ?', [tagText, id]]);
   await connection.batch(statements);
 
-  if (stored && removesMuch(stored, entry))
+  if (stored && removesMuch(contentOf(stored), entry))
     await keepVersion(connection, id, { content: stored, isBeforeRemoval: true });
   for (const version of versions) await keepVersion(connection, id, version);
   await restoreEntries(

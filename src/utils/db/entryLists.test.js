@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import cases from '../../../test/cases/search.json';
 import { checkIntegrity, testJournal } from '../../../test/journal.js';
-import { parseBackup } from '../backup/backupFormat.js';
 import { createMatcher } from '../search/excerpt.js';
 import { parseSearch } from '../search/searchQuery.js';
 import { fromOsis } from '../scripture/passage.js';
@@ -149,7 +148,7 @@ test('after any edits, deletes and restores, search equals a plain scan', async 
             tags: [...new Set(tags)],
           });
         else if (action === 'backUp') backup = await journal.backupText();
-        else if (action === 'restore') await journal.restore(parseBackup(backup), () => {});
+        else if (action === 'restore') await journal.restoreText(backup);
         else await journal.setDeleted({ id, isDeleted: action === 'delete' });
       }
       const live = journal.sqlite.prepare('SELECT * FROM entries WHERE deletedAt IS NULL').all();

@@ -1,11 +1,13 @@
+import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import Sqlite from 'better-sqlite3';
-import { recordsOf, testJournal } from '../../../test/journal.js';
+import { checkIntegrity, recordsOf, testJournal } from '../../../test/journal.js';
 import { describeFailure } from '../journal/failure.js';
 import { createDatabase } from './database.js';
 import { betterSqliteDriver } from './drivers/betterSqlite.js';
-import { MIGRATIONS, prepareJournal } from './migrations.js';
+import { MIGRATIONS } from './migrations.js';
+import { prepareJournal } from './prepareJournal.js';
 
 const RELEASED = fs.readFileSync('test/fixtures/journal-v1.sqlite');
 const folder = fs.mkdtempSync(`${tmpdir()}/journal-`);
@@ -30,6 +32,32 @@ test('a version-1 journal opens whole', async () => {
   expect(await journal.titles({ query: 'cafe 世人' })).toEqual(['Be still']);
   expect(await journal.titles({ query: 'Rom 8:29', tag: 'hope' })).toEqual(['All things for good']);
   expect((await journal.readSettings()).textSize).toBe('large');
+});
+
+test('its dead links go, and its tags are matched in any alphabet', async () => {
+  const journal = await testJournal(
+    fileOf(
+      altered(`UPDATE links SET deletedAt = createdAt WHERE first = 45008028;
+        UPDATE entries SET tags = '["Église"]' WHERE key = 1; UPDATE entries SET tags = '["église"]' WHERE key = 2`),
+    ),
+  );
+  expect(journal.sqlite.prepare('SELECT count(*) FROM links').pluck().get()).toBe(3);
+  expect(await journal.listLabels('tag')).toHaveLength(1);
+  expect(await journal.titles({ tag: 'Église' })).toHaveLength(2);
+});
+
+test('a kill at any point of the migration loses nothing', async () => {
+  const whole = recordsOf(fs.readFileSync('test/fixtures/backup-v1.json', 'utf8'));
+  let kills = 0;
+  for (let calls = 4, signal = 'SIGKILL'; signal; calls += 3) {
+    const path = fileOf(RELEASED);
+    ({ signal } = spawnSync(process.execPath, ['test/killedOpening.js', path, calls]));
+    if (signal) kills += 1;
+    const journal = await testJournal(path);
+    expect(recordsOf(await journal.backupText())).toEqual(whole);
+    expect(checkIntegrity(journal.sqlite)).toBe('ok');
+  }
+  expect(kills).toBeGreaterThan(5);
 });
 
 test.each([

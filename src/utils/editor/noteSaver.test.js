@@ -1,32 +1,232 @@
-import { blankDraft } from '../journal/entry.js';
-import { createNoteSaver } from './noteSaver.js';
-import { createNoteScanner } from './typedReferences.js';
+// lodash keeps the clock that it finds on loading.
+jest.useFakeTimers({ now: new Date(2027, 0, 10) });
+const { testJournal } = require('../../../test/journal.js');
+const { blankDraft } = require('../journal/entry.js');
+const { MAX_VERSIONS } = require('../journal/history.js');
+const { lengthProblems } = require('../journal/limits.js');
+const { fromOsis } = require('../scripture/passage.js');
+const { createNoteSaver } = require('./noteSaver.js');
+const { splitNote } = require('./splitNote.js');
+const { storeParked } = require('./storeParked.js');
+const { createNoteScanner } = require('./typedReferences.js');
 
-test('a parked draft stays until a write that holds its words has landed, and no longer', async () => {
-  const draft = blankDraft('sermon');
-  const writes = [];
-  let parked;
-  const saver = createNoteSaver({
-    draft,
-    scanner: createNoteScanner('WEB'),
-    write: () => new Promise((resolve) => writes.push(resolve)),
-    parking: { park: ({ body }) => (parked = body), unpark: () => (parked = undefined) },
-    onStatus: () => {},
-    onLimits: () => {},
-  });
-  const landWrite = async () => {
-    writes.shift()();
-    await new Promise(setImmediate);
+const SERMON =
+  'Grace is not earned. It is given, and given again, to people who keep forgetting that.';
+const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
+
+let journal, parking;
+beforeEach(async () => {
+  journal = await testJournal();
+  const parked = new Map();
+  parking = {
+    all: () => [...parked.values()].map((json) => JSON.parse(json)),
+    park: async (edit) => Boolean(parked.set(edit.draft.id, JSON.stringify(edit))),
+    unpark: (id) => parked.delete(id),
   };
+});
 
-  saver.take({ ...draft, body: 'a' });
-  saver.flush();
-  saver.take({ ...draft, body: 'ab' });
-  saver.suspend();
-  await landWrite();
-  expect(parked).toBe('ab');
-  saver.take({ ...draft, body: 'abc' });
-  await landWrite();
-  expect(parked).toBeUndefined();
-  saver.close();
+/** The editor on a real journal. `write` stands between them. */
+async function openEditor(id, { write = (edit) => journal.saveDraft(edit), passage } = {}) {
+  const draft = id ? await journal.readDraft(id) : blankDraft('sermon', passage);
+  const editor = {
+    id: draft.id,
+    form: draft,
+    type: (fields) => editor.saver.take((editor.form = { ...editor.form, ...fields })),
+    async save(fields) {
+      editor.type(fields);
+      await editor.saver.flush();
+    },
+    stored: () => journal.readDraft(draft.id),
+    async history() {
+      const versions = await journal.listVersions(draft.id);
+      return Promise.all(versions.map(async ({ key }) => (await journal.readVersion(key)).body));
+    },
+  };
+  editor.saver = createNoteSaver({
+    opened: { draft, base: draft, origin: id ? 'stored' : 'new' },
+    scanner: createNoteScanner('WEB'),
+    write,
+    parking,
+    onStatus: () => {},
+    onMerged: editor.type,
+  });
+  return editor;
+}
+const openStored = async (fields, options) => openEditor((await journal.write(fields)).id, options);
+
+describe('history', () => {
+  test('a version is kept when editing starts, and not for looking or for each save', async () => {
+    const editor = await openStored({ body: 'one' });
+    await editor.save({});
+    expect(await editor.history()).toEqual([]);
+    await editor.save({ body: 'one two' });
+    await editor.save({ body: 'one two three' });
+    expect(await editor.history()).toEqual(['one']);
+  });
+
+  test('words that were never saved are kept before they are typed over', async () => {
+    const editor = await openEditor();
+    editor.type({ body: SERMON });
+    await editor.save({ body: 'x' });
+    expect(await editor.history()).toEqual([SERMON]);
+  });
+
+  test('a held Backspace keeps the text that it began on, once', async () => {
+    const editor = await openEditor();
+    await editor.save({ title: 'Grace', body: SERMON });
+    for (let length = SERMON.length - 1; length >= 30; length--)
+      await editor.save({ body: SERMON.slice(0, length) });
+    expect(await editor.history()).toEqual([SERMON]);
+  });
+
+  test('it is thinned by age, sparing the first, the newest and what was removed', async () => {
+    const { id } = await journal.write({ body: 'day 0' });
+    for (let day = 1; day <= 200; day++) {
+      jest.setSystemTime(Date.now() + 864e5);
+      const editor = await openEditor(id);
+      if (day === 20) editor.type({ body: SERMON });
+      await editor.save({ body: `day ${day}` });
+    }
+    const history = await (await openEditor(id)).history();
+    const days = history.map((body) => Number(body.slice(4)));
+    expect(history).toHaveLength(MAX_VERSIONS);
+    expect(history).toEqual(expect.arrayContaining(['day 0', SERMON]));
+    expect(days.slice(0, 10)).toEqual([199, 198, 197, 196, 195, 194, 193, 192, 191, 190]);
+    expect(days.filter((day) => day < 100).length).toBeGreaterThan(3);
+    expect(days.filter((day) => day < 100).length).toBeLessThan(15);
+    await journal.clearVersions(id);
+    expect(await journal.listVersions(id)).toEqual([]);
+  });
+});
+
+describe('an emptied note', () => {
+  test('leaves nothing if it had next to nothing, even with the verse that it began from', async () => {
+    const editor = await openEditor(undefined, { passage: fromOsis('Ps.23', 'KJV') });
+    await editor.save({ body: 'hm' });
+    await editor.save({ body: '' });
+    expect(journal.sqlite.prepare('SELECT id FROM entries').all()).toEqual([]);
+    await editor.save({ body: 'after all' });
+    expect((await editor.stored()).body).toBe('after all');
+  });
+
+  test('otherwise waits in Recently deleted with its words, until it is typed in again', async () => {
+    const editor = await openStored({ body: SERMON });
+    await editor.save({ body: ' ' });
+    expect(await journal.titles()).toEqual([]);
+    expect(await journal.listEntries({ list: 'deleted' }, 9)).toMatchObject([{ excerpt: SERMON }]);
+    await editor.save({ body: SERMON });
+    expect((await editor.stored()).body).toBe(SERMON);
+  });
+});
+
+describe('a change under the editor', () => {
+  test('is merged into the save and the form, once', async () => {
+    const editor = await openStored({ type: 'prayer', body: 'For Mum' });
+    await journal.write({ ...editor.form, body: 'For Mum\nand Dad', answeredAt: '2027-01-09' });
+    await editor.save({ body: 'For Mum\nand her nurses' });
+    expect(editor.form.body).toBe('For Mum\nand her nurses\nand Dad');
+    await editor.save({ body: `${editor.form.body} too` });
+    expect(await editor.stored()).toMatchObject({
+      body: 'For Mum\nand her nurses\nand Dad too',
+      answeredAt: '2027-01-09',
+    });
+  });
+
+  test('drops no key that is pressed during the write', async () => {
+    const editor = await openStored({ body: 'one two' });
+    await journal.write({ ...editor.form, body: 'zero one two' });
+    const saving = editor.save({ body: 'one two thr' });
+    editor.type({ body: 'one two three' });
+    await saving;
+    await editor.saver.flush();
+    expect((await editor.stored()).body).toBe('zero one two three');
+  });
+
+  test('that clashes becomes a copy, and one that deletes loses to the edit', async () => {
+    const editor = await openStored({ title: 'Old' });
+    await journal.write({ ...editor.form, title: 'Theirs' });
+    await editor.save({ title: 'Mine' });
+    await journal.setDeleted({ id: editor.id, isDeleted: true });
+    await editor.save({ body: 'still here' });
+    expect(await journal.listEntries({ query: 'theirs' }, 9)).toMatchObject([
+      { originalTitle: 'Mine' },
+    ]);
+    expect((await editor.stored()).body).toBe('still here');
+  });
+});
+
+describe('parking', () => {
+  test.each([
+    ['waits', () => new Promise(() => {})],
+    ['fails', () => Promise.reject(new Error('no room'))],
+  ])('while a save %s, typing is never two seconds ahead of it', async (_, write) => {
+    const editor = await openStored({ body: '' }, { write });
+    for (let key = 1; key <= 60; key++) {
+      editor.type({ body: 'x'.repeat(key) });
+      await wait(100);
+      expect(key - (parking.all()[0]?.draft.body.length ?? 0)).toBeLessThan(20);
+    }
+    await wait(1500);
+    editor.saver.close();
+    await storeParked(journal, parking);
+    expect([(await editor.stored()).body.length, parking.all()]).toEqual([60, []]);
+  });
+
+  test('is not used while saves land', async () => {
+    const editor = await openEditor();
+    const park = jest.spyOn(parking, 'park');
+    for (let key = 1; key <= 60; key++) {
+      editor.type({ body: 'x'.repeat(key) });
+      await wait(100);
+    }
+    await wait(5000);
+    expect(park).not.toHaveBeenCalled();
+  });
+
+  test('a write that landed unheard is not taken for someone else’s', async () => {
+    const write = (edit) => journal.saveDraft(edit).then(() => new Promise(() => {}));
+    const editor = await openStored({ body: 'say' }, { write });
+    editor.type({ body: 'say helo' });
+    await wait(400);
+    editor.type({ body: 'say hello' });
+    editor.saver.suspend();
+    editor.saver.close();
+    await storeParked(journal, parking);
+    expect((await editor.stored()).body).toBe('say hello');
+  });
+
+  test('a stale parked draft takes nothing from newer words', async () => {
+    const base = await journal.readDraft((await journal.write({ body: 'one' })).id);
+    await parking.park({ base, draft: { ...base, body: 'one two' } });
+    await journal.write({ ...base, body: 'one two three' });
+    await storeParked(journal, parking);
+    expect((await journal.readDraft(base.id)).body).toBe('one two three');
+  });
+});
+
+test('text over a limit is stored, backed up and split with every character', async () => {
+  const fields = { title: 'A long title '.repeat(10), body: 'Rom 8:28 🙏 and on\n'.repeat(6000) };
+  const editor = await openEditor();
+  await editor.save(fields);
+  const other = await testJournal();
+  await other.restoreText(await journal.backupText());
+  expect(await other.readDraft(editor.id)).toMatchObject(fields);
+
+  const [first, ...others] = splitNote(editor.form);
+  editor.saver.addNotes(others);
+  await editor.save(first);
+  const parts = await Promise.all([first, ...others].map(({ id }) => journal.readDraft(id)));
+  expect(parts.flatMap(lengthProblems)).toEqual([]);
+  expect(parts[0].title + parts.map((part) => part.body).join('')).toBe(
+    `${fields.title}\n${fields.body}`,
+  );
+  expect(await journal.titles({ query: 'Romans 8' })).toHaveLength(3);
+});
+
+test('typed tags are stored before they are entered, and refused ones are kept as typed', async () => {
+  const editor = await openEditor();
+  await editor.save({ tagText: 'ho' });
+  await editor.save({ tagText: `hope, ${'x'.repeat(45)}` });
+  expect(await editor.stored()).toMatchObject({ tags: ['hope'], tagText: 'x'.repeat(45) });
+  expect(await journal.listLabels('tag')).toEqual(['hope']);
 });

@@ -13,6 +13,7 @@ function setUp(write = async () => {}) {
       note.written.push(text);
     },
     onStatus: (status) => note.statuses.push(status),
+    onOverdue: () => {},
   });
   const type = (text) => {
     note.text = text;

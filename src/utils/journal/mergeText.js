@@ -3,8 +3,8 @@ import { diff3Merge } from 'node-diff3';
 // Past this many pairs of equal words, a diff takes seconds.
 const MOST_PAIRS = 20e6;
 
-/** Each word carries the space before it; the first is lent one. @param {string} text */
-const wordsOf = (text) => (text && ` ${text}`.match(/\s*\S+|\s+/g)) || [];
+/** Each word carries the space before it; the first is lent a line break. @param {string} text */
+const wordsOf = (text) => (text && `\n${text}`.match(/\s*\S+|\s+/g)) || [];
 
 /** @param {string[]} words */
 function tally(words) {
@@ -18,7 +18,7 @@ function tally(words) {
 const agreeAt = ([first, ...others], index) =>
   first.at(index) !== undefined && others.every((list) => list.at(index) === first.at(index));
 
-/** The words at each end that no side changed, and each side's words between. @param {string[][]} lists */
+/** The words at each end that all the lists share, and each list's words between. @param {string[][]} lists */
 function trimCommonEnds(lists) {
   const shortest = Math.min(...lists.map((list) => list.length));
   let [start, end] = [0, 0];
@@ -35,6 +35,13 @@ function trimCommonEnds(lists) {
 export const continuation = (one, other) =>
   one.startsWith(other) ? one : other.startsWith(one) ? other : undefined;
 
+/** @type {(mine: string[], theirs: string[]) => string} */
+const bothOf = (mine, theirs) => {
+  const { head, tail, middles } = trimCommonEnds([mine, theirs]);
+  const [one, other] = middles.map((words) => words.join(''));
+  return head + (continuation(one, other) ?? one + other) + tail;
+};
+
 /**
  * Merges by words. Where both sides changed one place, both texts stay.
  * @param {string} base
@@ -50,11 +57,7 @@ export function mergeText(base, mine, theirs) {
   if (pairs > MOST_PAIRS) return undefined;
 
   const middle = diff3Merge(sides[0], old, sides[1])
-    .map(({ ok, conflict }) => {
-      if (!conflict) return ok.join('');
-      const [one, other] = [conflict.a.join(''), conflict.b.join('')];
-      return continuation(one, other) ?? one + other;
-    })
+    .map(({ ok, conflict }) => (conflict ? bothOf(conflict.a, conflict.b) : ok.join('')))
     .join('');
 
   const kept = new Set(middle.split(/\s+/));
