@@ -71,7 +71,6 @@ test('text typed with storage full survives a kill', async ({ startBrowser, base
   await page.reload();
   await field(page, 'Note').fill(WORDS);
   await expect(page.getByRole('alert')).toContainText('storage is full');
-  await page.evaluate(() => dispatchEvent(new Event('pagehide')));
   await inBothFiles(page, expect.stringContaining('w5999'));
   await killBrowser(page);
 

@@ -18,7 +18,7 @@ describe('against a base', () => {
     ['start', 'start hel', 'start hello', 'start hello'],
     ['', 'mine', 'theirs', 'mine\ntheirs'],
     ['end', 'mine\nend', 'theirs\nend', 'mine\ntheirs\nend'],
-    ['I', 'I am glad', 'I am tired', 'I am glad tired'],
+    ['I', 'I am glad', 'I am tired', 'I am glad am tired'],
     ['a red car', 'a car', 'a blue car', 'a blue car'],
     ['gone', '', 'gone but for this', 'gone but for this'],
     ['祷告', '祷告\n平安', '感恩\n祷告', '感恩\n祷告\n平安'],

@@ -35,12 +35,8 @@ function trimCommonEnds(lists) {
 export const continuation = (one, other) =>
   one.startsWith(other) ? one : other.startsWith(one) ? other : undefined;
 
-/** @type {(mine: string[], theirs: string[]) => string} */
-const bothOf = (mine, theirs) => {
-  const { head, tail, middles } = trimCommonEnds([mine, theirs]);
-  const [one, other] = middles.map((words) => words.join(''));
-  return head + (continuation(one, other) ?? one + other) + tail;
-};
+/** @type {(mine: string, theirs: string) => string} */
+const bothOf = (mine, theirs) => continuation(mine, theirs) ?? mine + theirs;
 
 /**
  * Merges by words. Where both sides changed one place, both texts stay.
@@ -57,7 +53,9 @@ export function mergeText(base, mine, theirs) {
   if (pairs > MOST_PAIRS) return undefined;
 
   const middle = diff3Merge(sides[0], old, sides[1])
-    .map(({ ok, conflict }) => (conflict ? bothOf(conflict.a, conflict.b) : ok.join('')))
+    .map(({ ok, conflict }) =>
+      conflict ? bothOf(conflict.a.join(''), conflict.b.join('')) : ok.join(''),
+    )
     .join('');
 
   const kept = new Set(middle.split(/\s+/));
