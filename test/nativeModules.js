@@ -25,28 +25,28 @@ jest.mock('@op-engineering/op-sqlite', () => {
   };
 });
 
-jest.mock('react-native-blob-util', () => {
-  const { existsSync, promises } = require('node:fs');
-  const { mkdir, writeFile, appendFile, readFile, rm } = promises;
-  return {
-    fs: {
-      dirs: { CacheDir: require('@op-engineering/op-sqlite').IOS_LIBRARY_PATH },
-      exists: async (path) => existsSync(path),
-      unlink: (path) => rm(path, { recursive: true }),
-      mkdir,
-      writeFile,
-      appendFile,
-      readFile,
-    },
-  };
-});
+jest.mock('react-native-blob-util', () =>
+  require('./blobUtilStandIn.js').blobUtilStandIn(
+    require('@op-engineering/op-sqlite').IOS_LIBRARY_PATH,
+  ),
+);
 
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error) => 'code' in error,
   pick: jest.fn(),
   saveDocuments: jest.fn(async () => [{ error: null }]),
-  keepLocalCopy: async ({ files }) => [{ status: 'success', localUri: files[0].uri }],
+  // Each copy gets a folder of its own, and a failure is a result.
+  keepLocalCopy: jest.fn(async ({ files: [{ uri, fileName }] }) => {
+    const fs = require('node:fs');
+    const bytes = fs.readFileSync(new URL(uri).pathname);
+    if (bytes.length === 0 && require('react-native').Platform.OS === 'android') {
+      return [{ status: 'error', copyError: 'No data was copied to the destination file' }];
+    }
+    const folder = fs.mkdtempSync(`${require('react-native-blob-util').fs.dirs.CacheDir}/a copy-`);
+    fs.writeFileSync(`${folder}/${fileName}`, bytes);
+    return [{ status: 'success', localUri: `file://${encodeURI(folder)}/${fileName}` }];
+  }),
 }));
 
 // React Native has these methods, and its Jest preset does not.

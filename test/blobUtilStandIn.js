@@ -1,0 +1,63 @@
+// react-native-blob-util on real files, written from its Java and Objective-C.
+import { createReadStream, existsSync, mkdirSync, promises as disk } from 'node:fs';
+import { dirname } from 'node:path';
+import { Platform } from 'react-native';
+
+const writing = (put) =>
+  jest.fn(async (path, text) => {
+    await disk.mkdir(dirname(path), { recursive: true });
+    await put(path, text);
+    return Buffer.byteLength(text);
+  });
+
+async function readFile(path) {
+  const bytes = await disk.readFile(path);
+  // Android puts U+FFFD for what is not UTF-8, and iOS resolves to nothing.
+  const text = String(bytes);
+  return Platform.OS === 'android' || Buffer.from(text).equals(bytes) ? text : undefined;
+}
+
+/** Each piece is encoded by itself, wherever the buffer happens to end. */
+async function readStream(path, encoding, bufferSize) {
+  const stream = createReadStream(path, { highWaterMark: bufferSize }).pause();
+  return {
+    onData: (listener) => stream.on('data', (bytes) => listener(bytes.toString(encoding))),
+    onError: (listener) => stream.on('error', listener),
+    onEnd: (listener) => stream.on('end', listener),
+    open: () => stream.resume(),
+  };
+}
+
+const madeFolder = (path) => {
+  mkdirSync(path, { recursive: true });
+  return path;
+};
+
+export const blobUtilStandIn = (folder) => ({
+  fs: {
+    dirs: {
+      CacheDir: madeFolder(`${folder}/caches`),
+      DocumentDir: madeFolder(`${folder}/documents`),
+    },
+    exists: async (path) => existsSync(path),
+    stat: async (path) => ({ size: (await disk.stat(path)).size }),
+    ls: (path) => disk.readdir(path),
+    // Only Android refuses a path that is not there.
+    unlink: (path) => disk.rm(path, { recursive: true, force: Platform.OS === 'ios' }),
+    async mkdir(path) {
+      if (existsSync(path)) throw new Error(`Folder '${path}' already exists`);
+      await disk.mkdir(path, { recursive: true });
+    },
+    async mv(path, destination) {
+      // Android deletes what is in the way.
+      if (Platform.OS === 'ios' && existsSync(destination)) {
+        throw new Error('An item with the same name already exists.');
+      }
+      await disk.rename(path, destination);
+    },
+    writeFile: writing(disk.writeFile),
+    appendFile: writing(disk.appendFile),
+    readFile,
+    readStream: jest.fn(readStream),
+  },
+});
