@@ -5,7 +5,8 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { pick, saveDocuments } from '@react-native-documents/picker';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Sqlite from 'better-sqlite3';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import FileShare from 'react-native-share';
 import App from './App.js';
 import { BIBLE_FILE } from './src/utils/db/bibleFile.js';
@@ -89,14 +90,28 @@ test('a render error shows a way back, with the draft saved', async () => {
   expect(screen.getByText('Kept')).toBeOnTheScreen();
 });
 
+const SAMPLE = fs.readFileSync('test/fixtures/backup-v1.json');
+const PICKED = `${IOS_LIBRARY_PATH}/picked.json`;
+const { CacheDir } = BlobUtil.fs.dirs;
+
+/** A provider need not know a file's size. */
+async function restore(contents, size = null) {
+  fs.writeFileSync(PICKED, contents);
+  pick.mockResolvedValueOnce([{ uri: `file://${PICKED}`, size }]);
+  await press('Restore');
+}
+const reported = (words) =>
+  waitFor(() => expect(screen.getByRole('alert')).toHaveTextContent(words));
+const cachedFiles = () =>
+  fs
+    .readdirSync(CacheDir, { recursive: true, withFileTypes: true })
+    .filter((each) => each.isFile());
+
 test('backup, export and restore go through real files', async () => {
   const pathOf = (uri) => decodeURI(uri.replace('file://', ''));
-  const sample = `${IOS_LIBRARY_PATH}/picked.json`;
-  fs.copyFileSync('test/fixtures/backup-v1.json', sample);
-  pick.mockResolvedValueOnce([{ uri: `file://${sample}`, size: 5000 }]);
   open('settings');
-  await press('Restore');
-  await screen.findByText(/Restored\. 5 entries added/);
+  await restore(SAMPLE);
+  await reported(/Restored\. 5 entries added/);
 
   await press('Export as text');
   await screen.findByText(/^Exported/);
@@ -113,11 +128,99 @@ test('backup, export and restore go through real files', async () => {
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 
   await press('Back up');
-  await screen.findByText(/^Last backup/);
+  await screen.findByText(/^Last backup: \d+ \w+ \d+$/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Backed up \d+ entries/);
   const backup = JSON.parse(
     fs.readFileSync(pathOf(saveDocuments.mock.calls[1][0].sourceUris[0]), 'utf8'),
   );
   expect(backup.entries.map((entry) => entry.title)).toContain('All things for good');
+});
+
+describe.each(['ios', 'android'])('files on %s', (system) => {
+  let platform;
+  beforeEach(async () => {
+    fs.rmSync(`${CacheDir}/outgoing`, { recursive: true, force: true });
+    open('settings');
+    await screen.findByText('Settings', { role: 'heading' });
+    platform = jest.replaceProperty(Platform, 'OS', system);
+  });
+  afterEach(() => platform.restore());
+
+  test.each([
+    ['in Latin-1', Buffer.from(String(SAMPLE), 'latin1'), /other than UTF-8 text/],
+    ['cut off in a letter', SAMPLE.subarray(0, SAMPLE.indexOf('🙏') + 2), /cut off/],
+    ['with nothing in it', '', /file is empty/],
+  ])('a file %s is refused as a browser refuses it', async (_name, contents, cause) => {
+    await restore(contents);
+    await reported(cause);
+    expect(cachedFiles()).toEqual([]);
+  });
+
+  test.each([151e6, null])('a huge file whose size is given as %p is never read', async (size) => {
+    BlobUtil.fs.readStream.mockClear();
+    await restore(size ? SAMPLE : Buffer.alloc(151e6), size);
+    await reported(/too large/);
+    expect(BlobUtil.fs.readStream).not.toHaveBeenCalled();
+    expect(cachedFiles()).toEqual([]);
+  });
+
+  test('a full disk is named, and the half-written file is removed', async () => {
+    const message = {
+      ios: '*** -[NSConcreteFileHandle writeData:]: No space left on device',
+      android: 'write failed: ENOSPC (No space left on device)',
+    }[system];
+    const append = BlobUtil.fs.appendFile.getMockImplementation();
+    BlobUtil.fs.appendFile.mockImplementationOnce(async (path, text) => {
+      await append(path, text.slice(0, 10));
+      throw Object.assign(new Error(message), { code: 'EUNSPECIFIED' });
+    });
+    await press('Back up');
+    await reported('No backup was made. This device’s storage is full.');
+    expect(cachedFiles()).toEqual([]);
+  });
+
+  test('a share that answers "no" is a cancel only on iOS', async () => {
+    await restore(SAMPLE);
+    await reported(/Restored|Nothing to restore/);
+    FileShare.open.mockClear().mockResolvedValueOnce({ success: false, dismissedAction: true });
+    await press('Export as text');
+    await waitFor(() => expect(FileShare.open).toHaveBeenCalled());
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Back up' })).toBeEnabled());
+    expect(screen.queryAllByRole('alert').map((alert) => alert.props.children)).toEqual(
+      system === 'ios' ? [] : [expect.stringMatching(/^If you chose an app, check there for/)],
+    );
+  });
+});
+
+test('a backup is read and written in pieces, and no letter is broken between them', async () => {
+  const backup = JSON.parse(SAMPLE);
+  const bodies = Array.from({ length: 8 }, (_, index) => `${index} ${'🙏é語'.repeat(16000)}`);
+  const entries = bodies.map((body, index) => ({
+    ...backup.entries[0],
+    id: `00000000-0000-4000-8000-00000000010${index}`,
+    body,
+    links: [],
+  }));
+  open('settings');
+  await restore(JSON.stringify({ ...backup, entries }));
+  await reported(/8 entries added/);
+  expect(storedBodies()).toEqual(expect.arrayContaining(bodies));
+
+  BlobUtil.fs.appendFile.mockClear();
+  await press('Back up');
+  await reported(/^Backed up/);
+  const { calls } = BlobUtil.fs.appendFile.mock;
+  const written = fs.readFileSync(calls[0][0], 'utf8');
+  expect(JSON.parse(written).entries.map(({ body }) => body)).toEqual(
+    expect.arrayContaining(bodies),
+  );
+  expect(Math.max(...calls.map(([, text]) => text.length))).toBeLessThan(written.length * 0.6);
+});
+
+test('Home never warns that a phone may clear the journal', async () => {
+  open('');
+  await screen.findAllByTestId('entry-row');
+  expect(screen.queryByText(/may clear your journal/)).toBeNull();
 });
 
 test('both native projects ship the Bible under its current name', () => {

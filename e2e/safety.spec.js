@@ -1,5 +1,6 @@
 import { appendFileSync, cpSync, readFileSync, symlinkSync } from 'node:fs';
 import { resolve } from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
 import Sqlite from 'better-sqlite3';
 import { serve } from '../scripts/serve.js';
 import {
@@ -36,7 +37,7 @@ test('a version-1 journal opens', async ({ page }) => {
 
 for (const [kind, bytes] of Object.entries({
   damaged: Buffer.from(RELEASED).fill(7, 0, 100),
-  newer: new Sqlite(RELEASED).exec('PRAGMA user_version = 2').serialize(),
+  newer: new Sqlite(RELEASED).exec('PRAGMA user_version = 99').serialize(),
 })) {
   test(`a ${kind} journal is named, left alone and can be saved out`, async ({ page }) => {
     await openWith(page, bytes);
@@ -135,6 +136,51 @@ test('an update waits, and never reloads a note', async ({ page }, testInfo) => 
   } finally {
     stop();
   }
+});
+
+const promiseStorage = (page, isLasting) =>
+  page.addInitScript((answer) => {
+    navigator.storage.persist = navigator.storage.persisted = async () => answer;
+  }, isLasting);
+const storageWarning = (page) => page.getByRole('region', { name: 'Storage warning' });
+
+test('storage that may be cleared is named on Home once there is something to lose', async ({
+  page,
+}) => {
+  await promiseStorage(page, false);
+  await page.goto('/');
+  await text(page, 'No notes yet').waitFor();
+  await expect(storageWarning(page)).toBeHidden();
+
+  await writeNote(page, 'worth keeping');
+  await press(page, 'Back');
+  await expect(storageWarning(page)).toBeInViewport({ ratio: 1 });
+  await expect(rows(page)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'New sermon note')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await press(page, /Install the app or make a backup/);
+  await expect(page.getByRole('dialog')).toContainText('Add to Home Screen');
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(String(await download(page, 'Make a backup'))).toContain('worth keeping');
+  await expect(page).toHaveURL('/settings');
+  await expect(page.getByRole('alert')).toContainText('Check your downloads');
+
+  await openTab(page, 'Home');
+  await press(page, 'Dismiss storage warning');
+  await expect(storageWarning(page)).toBeHidden();
+  await page.reload();
+  await rows(page).waitFor();
+  await button(page, 'Reflect').waitFor();
+  await expect(storageWarning(page)).toBeHidden();
+});
+
+test('storage that lasts is not mentioned', async ({ page }) => {
+  await promiseStorage(page, true);
+  await writeNote(page, 'worth keeping');
+  await press(page, 'Back');
+  await rows(page).waitFor();
+  await expect(storageWarning(page)).toBeHidden();
 });
 
 test('the app asks for lasting storage, and requests nothing but its own files', async ({

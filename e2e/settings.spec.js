@@ -31,7 +31,7 @@ test('back up, restore into an empty app, back up again: the same records', asyn
   await writeNote(page, '<b>Jn 1:1</b> "quoted" \\ 🙏', 'Written here');
   await page.goto('/settings');
   const first = await download(page, 'Back up');
-  await expect(text(page, 'Last backup: 10 Jan 2027')).toBeVisible();
+  await expect(text(page, /^Last backup: 10 Jan 2027/)).toBeVisible();
 
   const empty = await startBrowser();
   await empty.clock.install({ time });
@@ -53,6 +53,57 @@ test('a bad file is named and changes nothing', async ({ page }) => {
   await openTab(page, 'Library');
   await expect(text(page, /Your library is empty/)).toBeVisible();
   await expect(rows(page)).toHaveCount(0);
+});
+
+test('a download that the browser blocks is not called a backup', async ({ startBrowser }) => {
+  const page = await startBrowser({ acceptDownloads: false });
+  await restore(page, SAMPLE_BACKUP);
+  for (const [name, file] of [
+    ['Back up', /^Check your downloads for sermon-notes-backup-[\d-]+\.json, with 5 entries/],
+    ['Export as text', /^Check your downloads for sermon-notes-[\d-]+\.txt, with 5 entries/],
+  ]) {
+    const started = page.waitForEvent('download');
+    await press(page, name);
+    expect(await (await started).failure()).not.toBeNull();
+    await expect(page.getByRole('alert')).toHaveText(file);
+  }
+  await expect(text(page, /^Last backup: .*, if its download was saved$/)).toBeVisible();
+});
+
+/** Leaves a restore under way, and resolves to the way to let it finish. */
+async function startRestore(page) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Restore');
+  return async () => (await chooser).setFiles(SAMPLE_BACKUP);
+}
+
+test('progress and result are in view with large text, wherever Settings is scrolled', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.goto('/settings');
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  const finish = await startRestore(page);
+  await page.getByRole('heading', { name: 'Settings' }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('progressbar')).toBeInViewport({ ratio: 1 });
+  await finish();
+  await expect(page.getByRole('alert')).toContainText('5 entries added');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await press(page, 'Dismiss result');
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a result follows the user into a note, and waits in Settings', async ({ page }) => {
+  await page.goto('/settings');
+  const finish = await startRestore(page);
+  await openTab(page, 'Home');
+  await press(page, 'New sermon note');
+  await finish();
+  const result = text(page, /5 entries added/);
+  await expect(result).toBeInViewport();
+  await press(page, 'Back');
+  await openTab(page, 'Settings');
+  await expect(page.getByRole('main').getByRole('alert')).toContainText('5 entries added');
 });
 
 test('settings apply at once and last, with the theme in place before any script', async ({

@@ -1,12 +1,35 @@
-import { backUp, exportText, restore } from '../redux/transferSlice.js';
-import { useAppDispatch, useAppSelector } from './useStore.js';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import {
+  backUp,
+  exportText,
+  reportDismissed,
+  restore,
+  watchingBegan,
+  watchingEnded,
+} from '../redux/transferSlice.js';
+import { useAppDispatch, useAppSelector, useServices } from './useStore.js';
 
 export function useTransfer() {
   const dispatch = useAppDispatch();
   return {
-    ...useAppSelector((state) => state.transfer),
+    isBusy: useAppSelector((state) => state.transfer.activity !== null),
+    confirmsSaving: useServices().files.confirmsSaving,
     backUp: () => dispatch(backUp()),
     restore: () => dispatch(restore()),
     exportText: () => dispatch(exportText()),
   };
+}
+
+/** For the screen that shows a transfer. While it is not in front, a report is raised as a notice too. */
+export function useTransferStatus() {
+  const dispatch = useAppDispatch();
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(watchingBegan());
+      return () => dispatch(watchingEnded());
+    }, [dispatch]),
+  );
+  const { activity, fraction, report } = useAppSelector((state) => state.transfer);
+  return { activity, fraction, report, dismiss: () => dispatch(reportDismissed()) };
 }

@@ -2,91 +2,138 @@
 /** @import { Services, Thunk } from './services.js' */
 import { createSlice } from '@reduxjs/toolkit';
 import { checkBackupFits, checkBackupSize, parseBackup } from '../utils/backup/backupFormat.js';
+import { backupReport, exportReport } from '../utils/backup/fileReport.js';
+import { restoreReport } from '../utils/backup/restoreReport.js';
 import { localDate, timestamp } from '../utils/journal/dates.js';
 import { JournalError, describeFailure } from '../utils/journal/failure.js';
-import { restoreReport } from '../utils/journal/merge.js';
-import { counted } from '../utils/journal/wording.js';
+import { noticeRaised } from './noticesSlice.js';
 import { journalChanged } from './outsideChangesSlice.js';
 import { settingsApi } from './settingsSlice.js';
 
-/**
- * @typedef {object} Transfer
- * @property {string | null} activity What is under way, in words.
- * @property {number} fraction
- * @property {{message: string, isError?: boolean} | null} report
- */
-
-/** @type {Transfer} */
-const IDLE = { activity: null, fraction: 0, report: null };
+/** @typedef {{message: string, isError?: boolean}} Report */
 
 export const transferSlice = createSlice({
   name: 'transfer',
-  initialState: IDLE,
+  initialState: {
+    /** What is under way, in words. */
+    activity: /** @type {string | null} */ (null),
+    fraction: 0,
+    report: /** @type {Report | null} */ (null),
+    /** Whether the screen that shows these is in front. */
+    isWatched: false,
+  },
   reducers: {
-    started: (_state, /** @type {{payload: string}} */ { payload }) => ({
-      ...IDLE,
-      activity: payload,
-    }),
-    advanced: (state, /** @type {{payload: number}} */ { payload }) => ({
-      ...state,
-      fraction: payload,
-    }),
-    ended: (_state, /** @type {{payload: Transfer['report']}} */ { payload }) => ({
-      ...IDLE,
-      report: payload,
-    }),
+    started(state, /** @type {{payload: string}} */ { payload }) {
+      Object.assign(state, { activity: payload, fraction: 0, report: null });
+    },
+    advanced(state, /** @type {{payload: number}} */ { payload }) {
+      state.fraction = payload;
+    },
+    ended(state, /** @type {{payload: Report | null}} */ { payload }) {
+      Object.assign(state, { activity: null, report: payload });
+    },
+    reportDismissed(state) {
+      state.report = null;
+    },
+    watchingBegan(state) {
+      state.isWatched = true;
+    },
+    watchingEnded(state) {
+      state.isWatched = false;
+      // A failure stays until it is dismissed, in case it came just as the user left.
+      if (!state.report?.isError) state.report = null;
+    },
   },
 });
 const { started, advanced, ended } = transferSlice.actions;
+export const { reportDismissed, watchingBegan, watchingEnded } = transferSlice.actions;
 
 /**
- * @param {string} activity
+ * @param {{activity: string, failed: string}} wording `failed` goes before the cause of a failure.
  * @param {(context: Services & {dispatch: Parameters<Thunk>[0], onProgress: (fraction: number) => void}) => Promise<string | false>} work
  *   Resolves to its report, or to false if the user cancelled.
  * @returns {() => Thunk<Promise<void>>}
  */
-const job = (activity, work) => () => async (dispatch, getState, services) => {
-  if (getState().transfer.activity) return;
-  dispatch(started(activity));
-  try {
-    const message = await work({
-      ...services,
-      dispatch,
-      onProgress: (fraction) => dispatch(advanced(fraction)),
-    });
-    dispatch(ended(message ? { message } : null));
-  } catch (error) {
-    dispatch(ended({ message: describeFailure(error).message, isError: true }));
-  }
-};
+const job =
+  ({ activity, failed }, work) =>
+  () =>
+  async (dispatch, getState, services) => {
+    if (getState().transfer.activity) return;
+    dispatch(started(activity));
+    /** @param {Report | null} report */
+    const end = (report) => {
+      dispatch(ended(report));
+      if (report && !getState().transfer.isWatched) dispatch(noticeRaised(report));
+    };
+    try {
+      const message = await work({
+        ...services,
+        dispatch,
+        onProgress: (fraction) => dispatch(advanced(fraction)),
+      });
+      end(message ? { message } : null);
+    } catch (error) {
+      const { message } = describeFailure(error);
+      end({ message: `${failed} ${message}`, isError: true });
+    }
+  };
 
-export const backUp = job('Backing up', async ({ journal, files, dispatch, onProgress }) => {
-  const { parts, entryCount } = await journal.writeBackup(onProgress);
-  checkBackupFits(parts);
-  const name = `sermon-notes-backup-${localDate()}.json`;
-  if (!(await files.saveFile({ name, type: 'application/json', parts }))) return false;
-  dispatch(
-    settingsApi.endpoints.changeSettings.initiate({ lastBackupAt: timestamp() }, { track: false }),
-  );
-  return `Backed up ${counted(entryCount, 'entry', 'entries')}. Keep the file somewhere other than this device.`;
-});
+export const backUp = job(
+  { activity: 'Backing up', failed: 'No backup was made.' },
+  async ({ journal, files, dispatch, onProgress }) => {
+    const name = `sermon-notes-backup-${localDate()}.json`;
+    const { handover, result: entryCount } = await files.saveFile(
+      { name, type: 'application/json' },
+      (append) => journal.writeBackup((text) => append(text).then(checkBackupFits), onProgress),
+    );
+    if (handover === 'cancelled') return false;
+    dispatch(
+      settingsApi.endpoints.changeSettings.initiate(
+        { lastBackupAt: timestamp() },
+        { track: false },
+      ),
+    );
+    return backupReport({ handover, name, entryCount });
+  },
+);
 
-export const exportText = job('Exporting', async ({ journal, files, onProgress }) => {
-  const { parts, entryCount } = await journal.writeText(onProgress);
-  if (entryCount === 0) throw new JournalError('There are no entries to export yet.');
-  const isShared = await files.shareFile({
-    name: `sermon-notes-${localDate()}.txt`,
-    type: 'text/plain',
-    parts,
-  });
-  return isShared && `Exported ${counted(entryCount, 'entry', 'entries')}.`;
-});
+export const exportText = job(
+  { activity: 'Exporting', failed: 'No file was made.' },
+  async ({ journal, files, onProgress }) => {
+    const name = `sermon-notes-${localDate()}.txt`;
+    const { handover, result: entryCount } = await files.shareFile(
+      { name, type: 'text/plain' },
+      async (append) => {
+        const count = await journal.writeText(append, onProgress);
+        if (count === 0) throw new JournalError('There are no entries to export yet.');
+        return count;
+      },
+    );
+    return handover !== 'cancelled' && exportReport({ handover, name, entryCount });
+  },
+);
 
-export const restore = job('Restoring', async ({ journal, files, dispatch, onProgress }) => {
-  const file = await files.pickFile();
-  if (!file) return false;
-  checkBackupSize(file.size);
-  const counts = await journal.restore(parseBackup(await file.readText()), onProgress);
-  dispatch(journalChanged());
-  return restoreReport(counts);
-});
+/** @param {unknown} error */
+function stoppedPartWay(error) {
+  const { kind, message } = describeFailure(error);
+  // A damaged journal takes no more writes, so trying again would not help.
+  const advice =
+    kind === 'damaged' ? '' : ' What was restored is kept, and restoring again will finish it.';
+  return new JournalError(message + advice, kind);
+}
+
+export const restore = job(
+  { activity: 'Restoring', failed: 'The restore stopped.' },
+  async ({ journal, files, dispatch, onProgress }) => {
+    const text = await files.pickText(checkBackupSize);
+    if (text === undefined) return false;
+    const records = await parseBackup(text);
+    try {
+      return restoreReport(await journal.restore(records, onProgress));
+    } catch (error) {
+      throw stoppedPartWay(error);
+    } finally {
+      dispatch(journalChanged());
+    }
+  },
+);

@@ -9,6 +9,8 @@ import { useToday } from '../../hooks/useToday.js';
 import { formatWeekday } from '../../utils/journal/dates.js';
 import { SPACE } from '../../utils/theme/tokens.js';
 import { DailyVerseCard } from './DailyVerseCard.js';
+import { StorageWarning } from './StorageWarning.js';
+import { WaitingNotes } from './WaitingNotes.js';
 
 export function HomeScreen() {
   const today = useToday();
@@ -18,7 +20,9 @@ export function HomeScreen() {
     <Screen action={{ label: 'New sermon note', onPress: () => newNote('sermon') }}>
       <ScrollView>
         <ScreenTitle eyebrow={formatWeekday(today)}>Today</ScreenTitle>
+        {Boolean(entries?.length) && <StorageWarning />}
         <DailyVerseCard today={today} />
+        <WaitingNotes />
         <Gutter style={styles.recent}>
           <SectionHeading>Recent</SectionHeading>
         </Gutter>

@@ -1,7 +1,6 @@
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { WrappingRow } from '../../components/ControlRows.js';
-import { Progress } from '../../components/Progress.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useTransfer } from '../../hooks/useTransfer.js';
 import { formatDate, localDate } from '../../utils/journal/dates.js';
@@ -9,12 +8,14 @@ import { Section } from './Section.js';
 
 export function BackupSection() {
   const { lastBackupAt } = useSettings();
-  const { activity, fraction, report, backUp, restore, exportText } = useTransfer();
-  const isBusy = activity !== null;
+  const { isBusy, confirmsSaving, backUp, restore, exportText } = useTransfer();
+  const caveat = confirmsSaving ? '' : ', if its download was saved';
   return (
     <Section title="Your journal">
       <AppText variant="control">
-        {lastBackupAt ? `Last backup: ${formatDate(localDate(lastBackupAt))}` : 'No backup yet'}
+        {lastBackupAt
+          ? `Last backup: ${formatDate(localDate(lastBackupAt))}${caveat}`
+          : 'No backup yet'}
       </AppText>
       <AppText variant="detail" tone="muted">
         Your journal lives only on this device. A backup file carries it to a new one, and restoring
@@ -25,17 +26,6 @@ export function BackupSection() {
         <Button label="Restore" disabled={isBusy} onPress={restore} />
         <Button label="Export as text" disabled={isBusy} onPress={exportText} />
       </WrappingRow>
-      {isBusy && <Progress label={activity} fraction={fraction} />}
-      {report && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="detail"
-          tone={report.isError ? 'danger' : 'text'}
-        >
-          {report.message}
-        </AppText>
-      )}
     </Section>
   );
 }

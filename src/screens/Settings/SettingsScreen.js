@@ -15,6 +15,7 @@ import { About } from './About.js';
 import { BackupSection } from './BackupSection.js';
 import { RecentlyDeleted } from './RecentlyDeleted.js';
 import { Section } from './Section.js';
+import { TransferStatus } from './TransferStatus.js';
 
 const CHOICES = /** @type {const} */ ([
   { setting: 'translation', label: 'Default translation', options: TRANSLATIONS, nameOf: String },
@@ -57,6 +58,7 @@ export function SettingsScreen() {
         </Section>
         <About />
       </ScrollView>
+      <TransferStatus />
       {isDeletedOpen && <RecentlyDeleted onClose={() => setIsDeletedOpen(false)} />}
     </Screen>
   );

@@ -19,8 +19,9 @@ import { storageError } from './storageError.js';
 /**
  * Puts all work on one queue, so that a transaction never takes in another caller's statements.
  * @param {Driver} driver
+ * @param {{onDamage?: () => void}} [options] `onDamage` is called once, as writing stops.
  */
-export function createDatabase(driver) {
+export function createDatabase(driver, { onDamage } = {}) {
   /** @type {Promise<unknown>} */
   let queue = Promise.resolve();
   let isDamaged = false;
@@ -38,7 +39,9 @@ export function createDatabase(driver) {
   function enqueue(work) {
     const result = queue.then(work);
     queue = result.catch((error) => {
-      isDamaged ||= describeFailure(error).kind === 'damaged';
+      if (isDamaged || describeFailure(error).kind !== 'damaged') return;
+      isDamaged = true;
+      onDamage?.();
     });
     return result;
   }

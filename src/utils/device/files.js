@@ -1,3 +1,4 @@
+/* global atob */
 import {
   errorCodes,
   isErrorWithCode,
@@ -5,76 +6,147 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
-import { Share as TextShare } from 'react-native';
+import { Platform, Share as TextShare } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import FileShare from 'react-native-share';
+import { createUtf8Decoder } from '../backup/utf8.js';
+import { JournalError, STORAGE_FULL, describeFailure } from '../journal/failure.js';
 
 /**
- * @typedef {{name: string, type: string, parts: string[]}} TextFile
- * @typedef {{size: number, readText: () => Promise<string>}} PickedFile
+ * As much as is known of where a file went. A `download` or an `offer` may or may not have arrived.
+ * @typedef {'saved' | 'cancelled' | 'download' | 'offer'} Handover
+ *
+ * @typedef {(text: string) => Promise<number>} Append Resolves to the file's size so far, in bytes.
+ * @typedef {<Result>(file: {name: string, type: string}, fill: (append: Append) => Promise<Result>) => Promise<{handover: Handover, result: Result}>} SendFile
  */
 
 const { fs } = BlobUtil;
+const READ_BYTES = 256 * 1024;
+
+/** Whether `saveFile` learns that its file was kept. @type {boolean} */
+export const confirmsSaving = true;
+
+/** Neither library has a code for a full disk; both pass on the system's words. @param {unknown} error */
+const fileError = (error) =>
+  /No space left on device|NSCocoaErrorDomain Code=640/.test(describeFailure(error).message)
+    ? new JournalError(STORAGE_FULL, 'full')
+    : error;
 
 /** @param {unknown} error */
 function unlessCancelled(error) {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return undefined;
-  throw error;
+  throw fileError(error);
 }
 
-/** Another app may read a shared file late, so it is cleared away only by the next one. @param {TextFile} file */
-async function writeOutgoing({ name, parts }) {
+/** @param {string} path */
+const uriOf = (path) => `file://${encodeURI(path)}`;
+
+/**
+ * Another app may read a shared file late, so a finished one is cleared away only by the next.
+ * @template Result
+ * @param {string} name
+ * @param {(append: Append) => Promise<Result>} fill
+ */
+async function writeOutgoing(name, fill) {
   const folder = `${fs.dirs.CacheDir}/outgoing`;
-  if (await fs.exists(folder)) await fs.unlink(folder);
-  await fs.mkdir(folder);
+  const clear = async () => (await fs.exists(folder)) && fs.unlink(folder);
   const path = `${folder}/${name}`;
-  await fs.writeFile(path, '', 'utf8');
-  for (const part of parts) await fs.appendFile(path, part, 'utf8');
-  return path;
+  let size = 0;
+  /** Makes the folder and the file too. @type {Append} */
+  const append = async (text) =>
+    (size += await fs
+      .appendFile(path, text, 'utf8')
+      .catch((error) => Promise.reject(fileError(error))));
+  await clear();
+  try {
+    return { path, result: await fill(append) };
+  } catch (error) {
+    // On a full disk, half a file would hold the room that notes need.
+    await clear();
+    throw error;
+  }
 }
 
-/** Resolves to false if the user cancels. @type {(path: string, name: string, type: string) => Promise<boolean>} */
-export const saveCopyOf = async (path, name, type) => {
-  const options = {
-    sourceUris: [`file://${encodeURI(path)}`],
-    fileName: name,
-    mimeType: type,
-    copy: true,
-  };
+/** Asks where to keep it. @type {(path: string, file: {name: string, type: string}) => Promise<Handover>} */
+export const saveCopyOf = async (path, { name, type }) => {
+  const options = { sourceUris: [uriOf(path)], fileName: name, mimeType: type, copy: true };
   const saved = await saveDocuments(options).catch(unlessCancelled);
-  if (saved?.[0].error) throw new Error(saved[0].error);
-  return saved !== undefined;
+  if (saved?.[0].error) throw fileError(new Error(saved[0].error));
+  return saved ? 'saved' : 'cancelled';
 };
 
-/** Asks where to keep a file. Resolves to false if the user cancels. @param {TextFile} file */
-export const saveFile = async (file) => saveCopyOf(await writeOutgoing(file), file.name, file.type);
+/** @type {SendFile} */
+export const saveFile = async (file, fill) => {
+  const { path, result } = await writeOutgoing(file.name, fill);
+  return { handover: await saveCopyOf(path, file), result };
+};
 
-/** Resolves to false if the user cancels. @param {TextFile} file */
-export async function shareFile(file) {
-  const url = `file://${encodeURI(await writeOutgoing(file))}`;
-  return (await FileShare.open({ url, type: file.type, failOnCancel: false })).success;
-}
+/** @type {SendFile} */
+export const shareFile = async ({ name, type }, fill) => {
+  const { path, result } = await writeOutgoing(name, fill);
+  const { success } = await FileShare.open({ url: uriOf(path), type, failOnCancel: false });
+  // Android's answer is the chosen app's result code, which most apps leave as "cancelled".
+  if (Platform.OS === 'android') return { handover: 'offer', result };
+  return { handover: success ? 'saved' : 'cancelled', result };
+};
 
 /** One entry is short enough for Android's sheet. @param {{name: string, text: string}} note */
 export async function shareText({ text }) {
   await TextShare.share({ message: text });
 }
 
-/** @returns {Promise<PickedFile | undefined>} */
-export async function pickFile() {
+/**
+ * `fs.readFile` holds a file several times over in Android's small Java heap, and neither platform's
+ * decoder refuses what is not UTF-8. So the bytes come over in pieces, and are decoded here.
+ * @param {string} path
+ * @returns {Promise<string>}
+ */
+async function readText(path) {
+  const stream = await fs.readStream(path, 'base64', READ_BYTES);
+  const decode = createUtf8Decoder();
+  /** @type {string[]} */
+  const pieces = [];
+  await new Promise((resolve, reject) => {
+    stream.onData((base64) => {
+      try {
+        pieces.push(decode(atob(String(base64))));
+      } catch (error) {
+        // A stream cannot be stopped, only ignored.
+        stream.onData(() => {});
+        reject(error);
+      }
+    });
+    stream.onError(reject);
+    stream.onEnd(() => resolve(undefined));
+    stream.open();
+  });
+  return pieces.join('');
+}
+
+/**
+ * Resolves to a chosen file's text, or to nothing if the user cancels.
+ * @param {(bytes: number) => void} checkSize Throws to refuse the file before it is read.
+ */
+export async function pickText(checkSize) {
   // Any type: file providers do not agree on what a .json file is.
   const picked = (await pick().catch(unlessCancelled))?.[0];
   if (!picked) return undefined;
-  return {
-    size: picked.size ?? 0,
-    async readText() {
-      const [copy] = await keepLocalCopy({
-        files: [{ uri: picked.uri, fileName: 'backup.json' }],
-        destination: 'cachesDirectory',
-      });
-      if (copy.status === 'error') throw new Error(copy.copyError);
-      const path = decodeURI(copy.localUri.replace('file://', ''));
-      return fs.readFile(path, 'utf8').finally(() => fs.unlink(path));
-    },
-  };
+  // A provider need not give a size, so the copy is measured too.
+  checkSize(picked.size ?? 0);
+  const [copy] = await keepLocalCopy({
+    files: [{ uri: picked.uri, fileName: 'backup.json' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    // Android's way of saying that the file is empty.
+    if (copy.copyError.startsWith('No data was copied')) return '';
+    throw fileError(new Error(copy.copyError));
+  }
+  const path = decodeURI(copy.localUri.replace('file://', ''));
+  try {
+    checkSize((await fs.stat(path)).size);
+    return await readText(path);
+  } finally {
+    await fs.unlink(path);
+  }
 }

@@ -1,21 +1,38 @@
+import { NOT_UTF8 } from '../backup/utf8.js';
 import { JournalError } from '../journal/failure.js';
 
 const DOWNLOAD_START_MS = 60000;
 
-/** @param {{name: string, type: string, parts: BlobPart[]}} file */
-export async function saveFile({ name, type, parts }) {
+/** A page is never told whether a download was saved, blocked or cancelled. */
+export const confirmsSaving = false;
+
+/** @type {(parts: BlobPart[], file: {name: string, type: string}) => void} */
+export const download = (parts, { name, type }) => {
   const href = URL.createObjectURL(new Blob(parts, { type }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
-  return true;
-}
+};
+
+/** @type {import('./files.js').SendFile} */
+export const saveFile = async (file, fill) => {
+  /** The browser keeps a Blob's bytes outside the page, on disk if need be. @type {Blob[]} */
+  const pieces = [];
+  let size = 0;
+  const result = await fill(async (text) => {
+    const piece = new Blob([text]);
+    pieces.push(piece);
+    return (size += piece.size);
+  });
+  download(pieces, file);
+  return { handover: 'download', result };
+};
 
 export const shareFile = saveFile;
 
 /** @type {typeof import('./files.js').shareText} */
 export const shareText = async ({ name, text }) => {
   if (!navigator.share) {
-    await saveFile({ name, type: 'text/plain', parts: [text] });
+    download([text], { name, type: 'text/plain' });
     return;
   }
   await navigator.share({ text }).catch((error) => {
@@ -23,27 +40,27 @@ export const shareText = async ({ name, text }) => {
   });
 };
 
-/** @param {File} file */
-async function readText(file) {
-  const bytes = await file.arrayBuffer();
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
-  } catch {
-    throw new JournalError(
-      'This file is not a backup, or was saved as something other than UTF-8 text. Nothing was changed.',
-    );
-  }
-}
-
-/** @type {typeof import('./files.js').pickFile} */
-export const pickFile = () =>
+/** @returns {Promise<File | undefined>} */
+const pickFile = () =>
   new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
     input.onchange = input.oncancel = () => {
-      const file = input.files?.[0];
       input.remove();
-      resolve(file && { size: file.size, readText: () => readText(file) });
+      resolve(input.files?.[0]);
     };
     document.body.append(input);
     input.click();
   });
+
+/** @type {typeof import('./files.js').pickText} */
+export const pickText = async (checkSize) => {
+  const file = await pickFile();
+  if (!file) return undefined;
+  checkSize(file.size);
+  const bytes = await file.arrayBuffer();
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
+  } catch {
+    throw new JournalError(NOT_UTF8);
+  }
+};

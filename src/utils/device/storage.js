@@ -61,12 +61,14 @@ export const openStorage = async (onStep) => {
   return { journal, bible: await openBibleFile() };
 };
 
+/** Whether the system has promised not to clear the journal by itself. @type {() => Promise<boolean>} */
+export const isStorageLasting = async () => true;
+
 /** Hands over the journal's own file, however damaged. */
 export async function saveJournalFile() {
   const folder = Platform.OS === 'ios' ? IOS_LIBRARY_PATH : ANDROID_DATABASE_PATH;
-  await saveCopyOf(
-    `${folder.replace(/\/$/, '')}/${JOURNAL_FILE}`,
-    JOURNAL_FILE,
-    'application/octet-stream',
-  );
+  await saveCopyOf(`${folder.replace(/\/$/, '')}/${JOURNAL_FILE}`, {
+    name: JOURNAL_FILE,
+    type: 'application/octet-stream',
+  });
 }

@@ -1,12 +1,14 @@
 import { proxy, wrap } from 'comlink';
 import { JournalError } from '../journal/failure.js';
-import { saveFile } from './files.web.js';
+import { download } from './files.web.js';
 import { installForOffline } from './offline.web.js';
 
 const LOCK_PATIENCE_MS = 400;
 
 /** @type {import('comlink').Remote<import('./sqliteWorker.web.js').SqliteWorker>} */
 let worker;
+/** Firefox asks the user, so the start never waits for it. @type {Promise<boolean>} */
+let persistRequest;
 
 /** Held until the tab closes. A reload frees it quickly, and should not look like a second tab. @param {() => void} onBusy */
 function takeJournalLock(onBusy) {
@@ -33,7 +35,7 @@ export const openStorage = async (onStep) => {
     thread.onerror = () => reject(new JournalError('Part of the app could not be loaded.'));
   });
   worker = wrap(thread);
-  navigator.storage.persist();
+  persistRequest = navigator.storage.persist();
 
   const opened = async () => {
     await takeJournalLock(() => onStep({ step: 'openElsewhere' }));
@@ -53,10 +55,12 @@ export const openStorage = async (onStep) => {
   };
 };
 
+/** @type {typeof import('./storage.js').isStorageLasting} */
+export const isStorageLasting = () => persistRequest.then(() => navigator.storage.persisted());
+
 export async function saveJournalFile() {
-  await saveFile({
+  download([await worker.journalBytes()], {
     name: 'journal.sqlite',
     type: 'application/octet-stream',
-    parts: [await worker.journalBytes()],
   });
 }

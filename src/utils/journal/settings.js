@@ -4,6 +4,7 @@
  * @property {'system' | 'light' | 'dark'} theme
  * @property {keyof typeof import('../theme/tokens.js').TEXT_SCALES} textSize
  * @property {string | null} lastBackupAt
+ * @property {string | null} storageWarningDismissedAt
  */
 
 /** @type {Settings} */
@@ -12,4 +13,5 @@ export const DEFAULT_SETTINGS = {
   theme: 'system',
   textSize: 'medium',
   lastBackupAt: null,
+  storageWarningDismissedAt: null,
 };

@@ -1,0 +1,35 @@
+import { useLinkTo } from '@react-navigation/native';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { Sheet, SheetBody } from '../../components/Sheet.js';
+import { useTransfer } from '../../hooks/useTransfer.js';
+
+/** @param {{onClose: () => void}} props */
+export function SafekeepingSheet({ onClose }) {
+  const { backUp } = useTransfer();
+  const linkTo = useLinkTo();
+  const backUpInSettings = () => {
+    onClose();
+    linkTo('/settings');
+    backUp();
+  };
+  return (
+    <Sheet title="Keep your journal safe" onClose={onClose}>
+      <SheetBody>
+        <AppText>
+          This browser has not promised to keep your journal. It may clear it when space runs low,
+          and Safari may after a week unused.
+        </AppText>
+        <AppText>
+          An installed app is safer. Choose “Install” in the browser’s menu, or “Add to Home Screen”
+          under Share.
+        </AppText>
+        <AppText>
+          On an iPhone or iPad the installed app starts empty. Back up here first, then restore that
+          file in its Settings.
+        </AppText>
+        <Button kind="primary" label="Make a backup" onPress={backUpInSettings} />
+      </SheetBody>
+    </Sheet>
+  );
+}

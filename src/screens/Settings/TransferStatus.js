@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { IconButton } from '../../components/Button.js';
+import { Progress } from '../../components/Progress.js';
+import { Panel } from '../../components/Sheet.js';
+import { CloseIcon } from '../../components/icons.js';
+import { useTransferStatus } from '../../hooks/useTransfer.js';
+import { SPACE } from '../../utils/theme/tokens.js';
+
+/** @param {{message: string, isError?: boolean, onDismiss: () => void}} props */
+function Report({ message, isError, onDismiss }) {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <ScrollView contentContainerStyle={styles.report}>
+      <AppText
+        role="alert"
+        variant="detail"
+        tone={isError ? 'danger' : 'text'}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      <IconButton label="Dismiss result" icon={CloseIcon} tone="muted" onPress={onDismiss} />
+    </ScrollView>
+  );
+}
+
+/** Sits below the scrolling page, so that it is in view however far that has been scrolled. */
+export function TransferStatus() {
+  const { activity, fraction, report, dismiss } = useTransferStatus();
+  if (!activity && !report) return null;
+  return (
+    <Panel style={styles.panel}>
+      {activity && (
+        <View style={styles.progress}>
+          <Progress label={activity} fraction={fraction} />
+        </View>
+      )}
+      {report && <Report {...report} onDismiss={dismiss} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { maxHeight: '75%' },
+  progress: { padding: SPACE.gutter },
+  report: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.sm,
+    paddingVertical: SPACE.xs,
+  },
+  message: { flex: 1, paddingVertical: SPACE.md },
+});
