@@ -1,5 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../utils/theme/tokens.js';
+import { NoticeSlot } from './Notices.js';
 import { Gutter, Screen, ScreenTitle } from './Screen.js';
 
 /** A page that stands in for the one that was wanted. @param {{title: string, children: import('react').ReactNode}} props */
@@ -9,6 +11,8 @@ export const Interruption = ({ title, children }) => (
       <ScreenTitle>{title}</ScreenTitle>
       <Gutter>{children}</Gutter>
     </ScrollView>
+    <NoticeSlot layer="panel" />
+    <View style={{ height: useSafeAreaInsets().bottom }} />
   </Screen>
 );
 

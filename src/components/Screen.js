@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SPACE } from '../utils/theme/tokens.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
+import { NoticeSlot } from './Notices.js';
 import { themedStyles } from './theme.js';
 
 /**
@@ -19,6 +20,7 @@ export function Screen({ action, children }) {
     >
       <View style={styles.column}>
         {children}
+        <NoticeSlot layer="screen" />
         {action && (
           <View style={styles.action}>
             <Button kind="primary" {...action} />

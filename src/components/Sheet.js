@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../utils/theme/tokens.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './Button.js';
+import { NoticeSlot } from './Notices.js';
 import { CloseIcon } from './icons.js';
 import { AboveKeyboard } from './keyboard';
 import { themedStyles } from './theme.js';
@@ -28,7 +29,9 @@ export function Sheet({ title, onClose, isTall, children }) {
         <View style={[styles.sheet, isTall && styles.tall, { paddingBottom: bottom }]}>
           <PanelHeader title={title} onClose={onClose} />
           {children}
+          {isTall && <NoticeSlot layer="sheet" />}
         </View>
+        {!isTall && <NoticeSlot layer="sheet" />}
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
       </AboveKeyboard>
     </Modal>
@@ -57,7 +60,10 @@ export const SheetBody = ({ children }) => (
 
 /** The surface of a sheet, for panels that sit beside the page rather than over it. @param {import('react-native').ViewProps} props */
 export const Panel = ({ style, ...props }) => (
-  <View {...props} style={[useStyles().panel, style]} />
+  <>
+    <NoticeSlot layer="panel" />
+    <View {...props} style={[useStyles().panel, style]} />
+  </>
 );
 
 const useStyles = themedStyles(({ colors }) => {
@@ -72,7 +78,8 @@ const useStyles = themedStyles(({ colors }) => {
     panel,
     scrim: {
       flex: 1,
-      justifyContent: 'flex-end',
+      // A notice stands above the sheet but comes after it, so that it is not the first to get the focus.
+      flexDirection: 'column-reverse',
       alignItems: 'center',
       backgroundColor: colors.scrim,
     },

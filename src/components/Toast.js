@@ -1,43 +1,73 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACE } from '../utils/theme/tokens.js';
+import { Platform, View } from 'react-native';
+import { RADIUS, SPACE, TARGET } from '../utils/theme/tokens.js';
 import { AppText } from './AppText.js';
+import { Touchable } from './Touchable.js';
 import { themedStyles } from './theme.js';
 
-/** @param {{notice: {message: string, isError?: boolean} | null}} props */
-export function Toast({ notice }) {
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.message);
-  }, [notice]);
+/**
+ * @typedef {object} ToastProps
+ * @property {{message: string, isError?: boolean, canUndo?: boolean}} notice
+ * @property {() => void} onUndo
+ * @property {(isHeld: boolean) => void} onHold The notice must stay while the keyboard is on its button.
+ */
+
+// A click leaves the focus, and so the keyboard, with the field being typed in.
+const KEEPS_FOCUS = Platform.select({
+  web: { onMouseDown: (/** @type {Event} */ event) => event.preventDefault() },
+});
+
+/** @param {Omit<ToastProps, 'notice'>} props */
+function UndoButton({ onUndo, onHold }) {
+  // A button that is removed gets no blur.
+  useEffect(() => () => onHold(false), [onHold]);
   return (
-    notice && (
-      <View role="alert" style={[styles.place, { top: top + SPACE.md }]}>
-        <View style={[styles.toast, notice.isError && styles.error]}>
-          <AppText variant="control" tone="onAccent">
-            {notice.message}
-          </AppText>
-        </View>
-      </View>
-    )
+    <Touchable
+      onPress={() => onUndo()}
+      onFocus={() => onHold(true)}
+      onBlur={() => onHold(false)}
+      style={useStyles().undo}
+    >
+      <AppText variant="strong" tone="accent">
+        Undo
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** @param {ToastProps} props */
+export function Toast({ notice: { message, isError, canUndo }, ...actions }) {
+  const styles = useStyles();
+  return (
+    <View
+      role={canUndo && !isError ? 'status' : 'alert'}
+      style={[styles.toast, isError && styles.error]}
+      {...KEEPS_FOCUS}
+    >
+      <AppText
+        variant={isError ? 'control' : 'detail'}
+        tone={isError ? 'onAccent' : 'text'}
+        numberOfLines={canUndo ? 3 : undefined}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {canUndo && <UndoButton {...actions} />}
+    </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  place: {
-    position: 'absolute',
-    left: SPACE.gutter,
-    right: SPACE.gutter,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
   toast: {
-    backgroundColor: colors.accent,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TARGET,
+    marginHorizontal: SPACE.gutter,
+    marginVertical: SPACE.sm,
     borderRadius: RADIUS.control,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
+    backgroundColor: colors.softAccent,
   },
   error: { backgroundColor: colors.danger },
+  message: { flex: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  undo: { alignSelf: 'stretch', paddingLeft: SPACE.xs, paddingRight: SPACE.lg },
 }));

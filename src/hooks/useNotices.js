@@ -1,25 +1,63 @@
-import { useEffect } from 'react';
-import { damageAcknowledged, noticeExpired, noticeRaised } from '../redux/noticesSlice.js';
+/** @import { Notice } from '../redux/noticesSlice.js' */
+import { useCallback, useEffect, useRef } from 'react';
+import {
+  damageAcknowledged,
+  noticeExpired,
+  noticeRaised,
+  noticeWithdrawn,
+} from '../redux/noticesSlice.js';
 import { useAppDispatch, useAppSelector } from './useStore.js';
 
-const SHOWN_MS = { plain: 3000, error: 8000 };
+/**
+ * @typedef {object} NoticeRequest
+ * @property {string} message With `undo`, it names the thing that would come back.
+ * @property {boolean} [isError]
+ * @property {() => unknown} [undo] Adds an "Undo" button, which acts once.
+ * @property {boolean} [isLocal] Withdraws the notice when the component that raised it unmounts.
+ */
+
+/** The store holds no functions, so each waits here beside its notice. @type {WeakMap<Notice, () => unknown>} */
+const undoings = new WeakMap();
+
+/** Shows a notice in place of the last one. The same function on every render. */
+export function useNotify() {
+  const dispatch = useAppDispatch();
+  const local = useRef(/** @type {Notice | undefined} */ (undefined));
+  useEffect(
+    () => () => {
+      if (local.current) dispatch(noticeWithdrawn(local.current));
+    },
+    [dispatch],
+  );
+  return useCallback(
+    (/** @type {NoticeRequest} */ { undo, isLocal, ...wording }) => {
+      const notice = { ...wording, canUndo: Boolean(undo) };
+      if (undo) undoings.set(notice, undo);
+      if (isLocal) local.current = notice;
+      dispatch(noticeRaised(notice));
+    },
+    [dispatch],
+  );
+}
+
+export function useShownNotice() {
+  const dispatch = useAppDispatch();
+  const notice = useAppSelector((state) => state.notices.notice);
+  return {
+    notice,
+    onExpire: useCallback(() => dispatch(noticeExpired()), [dispatch]),
+    onUndo() {
+      if (!notice) return;
+      const undo = undoings.get(notice);
+      undoings.delete(notice);
+      dispatch(noticeWithdrawn(notice));
+      undo?.();
+    },
+  };
+}
 
 export function useNotices() {
   const dispatch = useAppDispatch();
-  const { notice, isDamageShown } = useAppSelector((state) => state.notices);
-  useEffect(() => {
-    if (!notice) return undefined;
-    const timer = setTimeout(
-      () => dispatch(noticeExpired()),
-      notice.isError ? SHOWN_MS.error : SHOWN_MS.plain,
-    );
-    return () => clearTimeout(timer);
-  }, [dispatch, notice]);
-  return { notice, isDamageShown, acknowledgeDamage: () => dispatch(damageAcknowledged()) };
-}
-
-export function useNotify() {
-  const dispatch = useAppDispatch();
-  return (/** @type {import('../redux/noticesSlice.js').Notice} */ notice) =>
-    dispatch(noticeRaised(notice));
+  const isDamageShown = useAppSelector((state) => state.notices.isDamageShown);
+  return { isDamageShown, acknowledgeDamage: () => dispatch(damageAcknowledged()) };
 }

@@ -1,9 +1,9 @@
 import { JournalTrouble } from '../components/JournalTrouble.js';
+import { NoticeProvider } from '../components/Notices.js';
 import { Sheet, SheetBody } from '../components/Sheet.js';
-import { Toast } from '../components/Toast.js';
 import { ThemeProvider } from '../components/theme.js';
 import { useDailyPurge } from '../hooks/useEntries.js';
-import { useNotices } from '../hooks/useNotices.js';
+import { useNotices, useShownNotice } from '../hooks/useNotices.js';
 import { useDeviceTheme, useSettings } from '../hooks/useSettings.js';
 import { useSharing } from '../hooks/useSharing.js';
 import { DAMAGED } from '../utils/journal/failure.js';
@@ -11,30 +11,32 @@ import { RootNavigator } from './RootNavigator.js';
 
 /** What belongs to no one screen. */
 function AppWide() {
-  const { notice, isDamageShown, acknowledgeDamage } = useNotices();
+  const { isDamageShown, acknowledgeDamage } = useNotices();
   const { saveJournalFile } = useSharing();
   useDailyPurge();
   useDeviceTheme();
   return (
-    <>
-      <Toast notice={notice} />
-      {isDamageShown && (
-        <Sheet title="Your journal needs attention" onClose={acknowledgeDamage}>
-          <SheetBody>
-            <JournalTrouble kind="damaged" message={DAMAGED} onSaveFile={saveJournalFile} />
-          </SheetBody>
-        </Sheet>
-      )}
-    </>
+    isDamageShown && (
+      <Sheet title="Your journal needs attention" onClose={acknowledgeDamage}>
+        <SheetBody>
+          <JournalTrouble kind="damaged" message={DAMAGED} onSaveFile={saveJournalFile} />
+        </SheetBody>
+      </Sheet>
+    )
   );
 }
+
+/** Apart from the shell, so that a notice does not draw the screens again. @param {{children: import('react').ReactNode}} props */
+const Notices = ({ children }) => <NoticeProvider {...useShownNotice()}>{children}</NoticeProvider>;
 
 export function AppShell() {
   const { theme, textSize } = useSettings();
   return (
     <ThemeProvider theme={theme} textSize={textSize}>
-      <RootNavigator />
-      <AppWide />
+      <Notices>
+        <RootNavigator />
+        <AppWide />
+      </Notices>
     </ThemeProvider>
   );
 }

@@ -6,6 +6,7 @@ import { ErrorBoundary } from '../components/ErrorBoundary.js';
 import { useTheme } from '../components/theme.js';
 import { PassageScreen } from '../screens/BibleReader/BibleReaderScreen.js';
 import { NoteEditorScreen } from '../screens/NoteEditor/NoteEditorScreen.js';
+import { RouteFrame } from './RouteFrame.js';
 import { Tabs } from './Tabs.js';
 import { linking } from './linking.js';
 
@@ -16,9 +17,11 @@ const DOCUMENT_TITLE = { formatter: () => 'Sermon Notes Journal' };
 
 /** @param {{navigation: {reset: (state: any) => void}, children: import('react').ReactElement}} props */
 const guarded = ({ navigation, children }) => (
-  <ErrorBoundary onRecover={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}>
-    {children}
-  </ErrorBoundary>
+  <RouteFrame>
+    <ErrorBoundary onRecover={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}>
+      {children}
+    </ErrorBoundary>
+  </RouteFrame>
 );
 
 export function RootNavigator() {

@@ -14,6 +14,7 @@ import { LibraryScreen } from '../screens/Library/LibraryScreen.js';
 import { PrayerListScreen } from '../screens/PrayerList/PrayerListScreen.js';
 import { BibleTabScreen } from '../screens/BibleReader/BibleReaderScreen.js';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen.js';
+import { RouteFrame } from './RouteFrame.js';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
@@ -41,12 +42,16 @@ const tabBar = (props) => (
   </View>
 );
 
+/** @param {{children: import('react').ReactElement}} props */
+const framed = ({ children }) => <RouteFrame>{children}</RouteFrame>;
+
 export function Tabs() {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
       tabBar={tabBar}
+      screenLayout={framed}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,

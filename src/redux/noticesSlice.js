@@ -1,7 +1,7 @@
 /** @import { Failure } from '../utils/journal/failure.js' */
 import { createSlice, isRejectedWithValue } from '@reduxjs/toolkit';
 
-/** @typedef {{message: string, isError?: boolean, undo?: () => unknown}} Notice */
+/** @typedef {{message: string, isError?: boolean, canUndo?: boolean}} Notice */
 
 // The editor reports its own saves, and the other two are retried without the user having asked.
 const QUIET_ENDPOINTS = ['saveDraft', 'savePosition', 'purge'];
@@ -37,3 +37,8 @@ export const noticesSlice = createSlice({
 });
 
 export const { noticeRaised, noticeExpired, damageAcknowledged } = noticesSlice.actions;
+
+/** Takes a notice away, unless another has replaced it. @type {(notice: Notice) => import('./services.js').Thunk} */
+export const noticeWithdrawn = (notice) => (dispatch, getState) => {
+  if (getState().notices.notice === notice) dispatch(noticeExpired());
+};

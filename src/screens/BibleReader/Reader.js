@@ -6,6 +6,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FailureMessage, Message } from '../../components/Message.js';
+import { NoticeSlot } from '../../components/Notices.js';
 import { PassagePicker } from '../../components/PassagePicker.js';
 import { Screen } from '../../components/Screen.js';
 import { useChapter } from '../../hooks/useBible.js';
@@ -117,6 +118,7 @@ export function Reader({ params, onChange, onBack, lastPlace }) {
           onRead={onRead}
         />
       )}
+      <NoticeSlot layer="panel" />
       {selection && chapter ? (
         <VerseSheet chapter={chapter} selection={selection} onClose={() => setTapped(undefined)} />
       ) : (
