@@ -42,12 +42,12 @@ export function Button({ label, onPress, kind = 'soft', icon: Glyph, name, disab
   );
 }
 
-/** @param {{label: string, icon: Icon, onPress: () => unknown, tone?: 'accent' | 'muted', size?: number, disabled?: boolean}} props */
-export function IconButton({ label, icon: Glyph, onPress, tone = 'accent', size = 22, disabled }) {
+/** @param {{label: string, icon: Icon, onPress: () => unknown, tone?: 'accent' | 'muted', size?: number, disabled?: boolean, isRepeatable?: boolean}} props */
+export function IconButton({ label, icon: Glyph, onPress, tone = 'accent', size = 22, ...props }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.icon}>
+    <Touchable aria-label={label} {...props} onPress={() => onPress()} style={styles.icon}>
       <Glyph aria-hidden size={size} color={colors[tone]} />
     </Touchable>
   );

@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { FIRST_NEW_TESTAMENT_BOOK } from '../utils/scripture/books.js';
 import { chapterCount, verseId, verseParts } from '../utils/scripture/numbering.js';
-import { chapterPassage, passageName, versePassage } from '../utils/scripture/passage.js';
+import { chapterPassage, passageName, versePassage, withText } from '../utils/scripture/passage.js';
 import { readPickerText } from '../utils/scripture/pickerText.js';
 import { RADIUS, SPACE } from '../utils/theme/tokens.js';
 import { AppText, SectionHeading } from './AppText.js';
@@ -91,7 +91,7 @@ export function PassagePicker({ title, verb, translation, onPick, onClose }) {
           <NumberGrid
             noun="Verse"
             count={verseParts(whole.last).verse}
-            onPick={(verse) => onPick(versePassage(translation, whole.first + verse - 1))}
+            onPick={(verse) => onPick(withText(versePassage(translation, whole.first + verse - 1)))}
           />
         </>
       );

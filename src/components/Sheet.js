@@ -4,6 +4,7 @@ import { COLUMN_WIDTH, RADIUS, SPACE } from '../utils/theme/tokens.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './Button.js';
 import { NoticeSlot } from './Notices.js';
+import { guardPress } from './doubleTap';
 import { CloseIcon } from './icons.js';
 import { AboveKeyboard } from './keyboard';
 import { themedStyles } from './theme.js';
@@ -32,7 +33,15 @@ export function Sheet({ title, onClose, isTall, children }) {
           {isTall && <NoticeSlot layer="sheet" />}
         </View>
         {!isTall && <NoticeSlot layer="sheet" />}
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => {
+            guardPress(event);
+            onClose();
+          }}
+          style={styles.outside}
+        />
       </AboveKeyboard>
     </Modal>
   );

@@ -1,6 +1,7 @@
 import { JournalTrouble } from '../components/JournalTrouble.js';
 import { NoticeProvider } from '../components/Notices.js';
 import { Sheet, SheetBody } from '../components/Sheet.js';
+import { DoubleTapGuard } from '../components/doubleTap';
 import { ThemeProvider } from '../components/theme.js';
 import { useDailyPurge } from '../hooks/useEntries.js';
 import { useNotices, useShownNotice } from '../hooks/useNotices.js';
@@ -33,10 +34,12 @@ export function AppShell() {
   const { theme, textSize } = useSettings();
   return (
     <ThemeProvider theme={theme} textSize={textSize}>
-      <Notices>
-        <RootNavigator />
-        <AppWide />
-      </Notices>
+      <DoubleTapGuard>
+        <Notices>
+          <RootNavigator />
+          <AppWide />
+        </Notices>
+      </DoubleTapGuard>
     </ThemeProvider>
   );
 }

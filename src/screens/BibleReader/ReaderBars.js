@@ -54,6 +54,7 @@ export function ReaderFooter({ chapter, onGo, onMarks }) {
         label="Previous chapter"
         icon={LeftIcon}
         size={26}
+        isRepeatable
         disabled={!previous}
         onPress={() => previous && onGo(previous)}
       />
@@ -62,6 +63,7 @@ export function ReaderFooter({ chapter, onGo, onMarks }) {
         label="Next chapter"
         icon={RightIcon}
         size={26}
+        isRepeatable
         disabled={!next}
         onPress={() => next && onGo(next)}
       />

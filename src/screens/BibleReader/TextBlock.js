@@ -3,6 +3,7 @@
 import isEqual from 'lodash/isEqual.js';
 import { Fragment, memo } from 'react';
 import { Platform, Text } from 'react-native';
+import { guardPress } from '../../components/doubleTap';
 import { themedStyles } from '../../components/theme.js';
 import { isCaption, splitItalics } from '../../utils/scripture/bibleLines.js';
 import { verseParts } from '../../utils/scripture/numbering.js';
@@ -51,7 +52,11 @@ export const TextBlock = memo(
       isTabStop,
     }) {
       const number = verseParts(verse).verse;
-      const onPress = () => (text ? onVersePress(verse) : onOfferKjv(verse));
+      /** @param {import('react-native').GestureResponderEvent} [event] */
+      const onPress = (event) => {
+        guardPress(event, true);
+        (text ? onVersePress : onOfferKjv)(verse);
+      };
       return (
         <>
           {opensVerse && (

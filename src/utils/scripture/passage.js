@@ -69,6 +69,12 @@ export const passageCovers = (passage, translation, id) => {
   return own >= passage.first && own <= passage.last;
 };
 
+/** The passage, in the other translation if its own leaves its first or last verse blank. @type {(passage: Passage) => Passage} */
+export const withText = (passage) =>
+  passageExists(passage, hasText)
+    ? passage
+    : { ...passage, translation: otherTranslation(passage.translation) };
+
 /**
  * The same words in a translation where that has them, as one run; otherwise the passage as it is.
  * @type {(passage: Passage, translation: Translation) => Passage}
@@ -80,9 +86,7 @@ export const inTranslation = ({ translation: from, first, last }, translation) =
     last: convertVerse(last, from, translation),
   };
   const isSameRun = moved.last - moved.first === last - first && passageExists(moved, hasText);
-  if (isSameRun) return moved;
-  const own = { translation: from, first, last };
-  return passageExists(own, hasText) ? own : { ...own, translation: otherTranslation(from) };
+  return isSameRun ? moved : withText({ translation: from, first, last });
 };
 
 /**

@@ -1,0 +1,44 @@
+// A press often moves things, so the second tap of a double tap would land on something else.
+/** @import { GestureResponderEvent, ReadOnlyNode } from 'react-native' */
+import { StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP } from './doubleTapReach.js';
+
+/** @type {{x: number, y: number, time: number, repeatable?: ReadOnlyNode} | undefined} */
+let lastTap;
+
+/**
+ * Has a further tap at the place of this press ignored, whatever is there by then.
+ * @param {GestureResponderEvent | undefined} press One by a keyboard or a screen reader has no place, and guards none.
+ * @param {boolean} [isRepeatable] Lets the tap through if it lands on the same control.
+ */
+export function guardPress(press, isRepeatable) {
+  if (press?.nativeEvent?.pageX === undefined) return;
+  const { pageX, pageY, timestamp } = press.nativeEvent;
+  const repeatable = isRepeatable ? press.currentTarget : undefined;
+  lastTap = { x: pageX, y: pageY, time: timestamp, repeatable };
+}
+
+/** @param {GestureResponderEvent} touch */
+function catchSecondTap({ nativeEvent: { pageX, pageY, timestamp }, target }) {
+  if (!lastTap) return false;
+  const wait = timestamp - lastTap.time;
+  const isSoon = wait >= 0 && wait < DOUBLE_TAP.ms;
+  const isNear = Math.hypot(pageX - lastTap.x, pageY - lastTap.y) <= DOUBLE_TAP.radius;
+  if (!isSoon || !isNear || lastTap.repeatable?.contains(target)) return false;
+  // A third tap belongs to the same slip.
+  lastTap.time = timestamp;
+  return true;
+}
+
+/**
+ * Goes round the whole app. Touches are offered down React's tree, so it is asked first even about
+ * those inside a Modal, which no view could cover.
+ * @param {{children: import('react').ReactNode}} props
+ */
+export const DoubleTapGuard = ({ children }) => (
+  <View onStartShouldSetResponderCapture={catchSecondTap} style={styles.app}>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({ app: { flex: 1 } });
