@@ -31,14 +31,3 @@ export function useChapter(chapter) {
 }
 
 /** @typedef {NonNullable<ReturnType<typeof useChapter>['chapter']>} Chapter */
-
-export function useAllMarks() {
-  const { data, ...query } = bibleApi.useMarksQuery(undefined);
-  return { marks: data, ...troubleOf(query) };
-}
-
-export const useMarkActions = () => ({
-  setHighlight: bibleApi.useSetHighlightMutation()[0],
-  addBookmark: bibleApi.useAddBookmarkMutation()[0],
-  removeBookmark: bibleApi.useRemoveBookmarkMutation()[0],
-});

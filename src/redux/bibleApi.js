@@ -1,8 +1,5 @@
-/** @import { Passage, Translation } from '../utils/scripture/numbering.js' */
-/** @import { Services, Thunk } from './services.js' */
+/** @import { Passage } from '../utils/scripture/numbering.js' */
 import { api, calling } from './api.js';
-
-/** @typedef {Services['journal']} Journal */
 
 export const bibleApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -24,38 +21,5 @@ export const bibleApi = api.injectEndpoints({
       }),
       providesTags: ['Marks', 'Entries'],
     }),
-    marks: build.query({
-      queryFn: calling(({ journal }) => journal.listMarks()),
-      providesTags: ['Marks'],
-    }),
-    setHighlight: build.mutation({
-      queryFn: calling(
-        ({ journal }, /** @type {Parameters<Journal['setHighlight']>[0]} */ change) =>
-          journal.setHighlight(change),
-      ),
-      invalidatesTags: ['Marks'],
-    }),
-    addBookmark: build.mutation({
-      queryFn: calling(({ journal }, /** @type {Passage & {label: string}} */ bookmark) =>
-        journal.addBookmark(bookmark),
-      ),
-      invalidatesTags: ['Marks'],
-    }),
-    removeBookmark: build.mutation({
-      queryFn: calling(({ journal }, /** @type {string} */ id) => journal.removeBookmark(id)),
-      invalidatesTags: ['Marks'],
-    }),
-    savePosition: build.mutation({
-      queryFn: calling(
-        ({ journal }, /** @type {{translation: Translation, verse: number}} */ place) =>
-          journal.savePosition(place),
-      ),
-    }),
   }),
 });
-
-/** @type {() => Thunk<ReturnType<Journal['readPosition']>>} */
-export const readPosition =
-  () =>
-  (_dispatch, _getState, { journal }) =>
-    journal.readPosition();

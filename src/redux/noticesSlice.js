@@ -1,7 +1,7 @@
 /** @import { Failure } from '../utils/journal/failure.js' */
-import { createSlice, isRejectedWithValue } from '@reduxjs/toolkit';
+import { createSlice, isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit';
 
-/** @typedef {{message: string, isError?: boolean, canUndo?: boolean}} Notice */
+/** @typedef {{message: string, isError?: boolean, canUndo?: boolean, failedEndpoint?: string}} Notice */
 
 // The editor reports its own saves, and the other two are retried without the user having asked.
 const QUIET_ENDPOINTS = ['saveDraft', 'savePosition', 'purge'];
@@ -25,15 +25,25 @@ export const noticesSlice = createSlice({
       state.wasDamageSeen = true;
     },
   },
-  extraReducers: (builder) =>
+  extraReducers: (builder) => {
+    // Once another try has worked, "not saved" would be untrue.
+    builder.addMatcher(isFulfilled, (state, { meta }) => {
+      const { endpointName } = /** @type {{endpointName?: string}} */ (meta.arg ?? {});
+      if (endpointName && endpointName === state.notice?.failedEndpoint) state.notice = null;
+    });
     builder.addMatcher(isRejectedWithValue, (state, { payload, meta }) => {
       const { kind, message } = /** @type {Failure} */ (payload);
       const { type, endpointName } = /** @type {{type: string, endpointName: string}} */ (meta.arg);
       if (kind === 'damaged' && !state.wasDamageSeen) state.isDamageShown = true;
       else if (type === 'mutation' && !QUIET_ENDPOINTS.includes(endpointName)) {
-        state.notice = { message: `That was not saved. ${message}`, isError: true };
+        state.notice = {
+          message: `That was not saved. ${message}`,
+          isError: true,
+          failedEndpoint: endpointName,
+        };
       }
-    }),
+    });
+  },
 });
 
 export const { noticeRaised, noticeExpired, damageAcknowledged } = noticesSlice.actions;

@@ -1,33 +1,40 @@
 /** @import { ReaderParams } from '../../hooks/useAppNavigation.js' */
-import { useEffect } from 'react';
-import { useLastPlace } from '../../hooks/useReadingPosition.js';
+/** @import { Place } from '../../hooks/useReadingPosition.js' */
+import { useCallback, useEffect } from 'react';
+import { useReadingPosition } from '../../hooks/useReadingPosition.js';
 import { useDefaultTranslation } from '../../hooks/useSettings.js';
-import { convertVerse, verseId } from '../../utils/scripture/numbering.js';
 import { Reader } from './Reader.js';
 import { paramsAt } from './readerParams.js';
+import { needsOpening, openTab } from './tabOpening.js';
 
 /** @typedef {{route: {params?: ReaderParams}, navigation: {setParams: (params: ReaderParams) => void, goBack: () => void}}} Props */
 
-const FIRST_VISIT = verseId(43, 1, 1);
-
-/** The reader as a tab, which resumes where reading stopped. @param {Props} props */
-export function BibleTabScreen({ route: { params }, navigation }) {
+/** The reader as a tab, which resumes where reading stopped. Only it moves that place. @param {Props} props */
+export function BibleTabScreen({ route: { params }, navigation: { setParams } }) {
   const defaultTranslation = useDefaultTranslation();
-  const lastPlace = useLastPlace();
-  const needsPlace = !params?.osis;
-  const linkedTranslation = params?.translation;
+  const position = useReadingPosition(
+    useCallback(
+      (/** @type {Place} */ { translation, verse }) => setParams(paramsAt(translation, verse)),
+      [setParams],
+    ),
+  );
 
   useEffect(() => {
-    if (!needsPlace || lastPlace === undefined) return;
-    const place = lastPlace ?? { translation: defaultTranslation, verse: FIRST_VISIT };
-    const translation = linkedTranslation ?? place.translation;
-    navigation.setParams(
-      paramsAt(translation, convertVerse(place.verse, place.translation, translation)),
-    );
-  }, [defaultTranslation, lastPlace, linkedTranslation, navigation, needsPlace]);
+    if (!needsOpening(params)) return undefined;
+    let isWanted = true;
+    position.read().then((stored) => {
+      if (!isWanted) return;
+      const { shown, read } = openTab(params ?? {}, stored, defaultTranslation);
+      if (read) position.save(read);
+      setParams(shown);
+    });
+    return () => {
+      isWanted = false;
+    };
+  }, [defaultTranslation, params, position, setParams]);
 
-  if (needsPlace || lastPlace === undefined) return null;
-  return <Reader params={params} onChange={navigation.setParams} lastPlace={lastPlace} />;
+  if (!params || needsOpening(params)) return null;
+  return <Reader params={params} onChange={setParams} onRead={position.save} />;
 }
 
 /** The reader above a note or Home, with a way back. @param {Props} props */

@@ -10,15 +10,11 @@ import { Gutter } from '../../components/Screen.js';
 import { Sheet } from '../../components/Sheet.js';
 import { CloseIcon } from '../../components/icons.js';
 import { useTheme } from '../../components/theme.js';
-import { useAllMarks, useMarkActions, usePassageText } from '../../hooks/useBible.js';
+import { usePassageText } from '../../hooks/useBible.js';
+import { useAllMarks, useMarkActions } from '../../hooks/useMarks.js';
 import { highlightRuns } from '../../utils/journal/verseMarks.js';
 import { plainText } from '../../utils/scripture/bibleLines.js';
-import {
-  inTranslation,
-  passageName,
-  versePassage,
-  versesOf,
-} from '../../utils/scripture/passage.js';
+import { inTranslation, passageName, versePassage } from '../../utils/scripture/passage.js';
 import { SPACE } from '../../utils/theme/tokens.js';
 
 /** @typedef {{id: string, passage: Passage, remark: string, color?: HighlightColor, remove: () => unknown}} Mark */
@@ -73,7 +69,7 @@ export function MarksSheet({ translation, onOpen, onClose }) {
     id: bookmark.id,
     passage: inTranslation(bookmark, translation),
     remark: bookmark.label,
-    remove: () => removeBookmark(bookmark.id),
+    remove: () => removeBookmark(bookmark, inTranslation(bookmark, translation)),
   }));
   /** @type {Mark[]} */
   const highlights = highlightRuns(marks?.highlights ?? [], translation).map(
@@ -82,7 +78,7 @@ export function MarksSheet({ translation, onOpen, onClose }) {
       passage: inTranslation(run, translation),
       remark: capitalize(color),
       color,
-      remove: () => setHighlight({ translation, verses: versesOf(run), color: null }),
+      remove: () => setHighlight(run, null),
     }),
   );
   const sections = [

@@ -10,10 +10,9 @@ import { NoticeSlot } from '../../components/Notices.js';
 import { PassagePicker } from '../../components/PassagePicker.js';
 import { Screen } from '../../components/Screen.js';
 import { useChapter } from '../../hooks/useBible.js';
-import { useSavePlace } from '../../hooks/useReadingPosition.js';
 import { useDefaultTranslation } from '../../hooks/useSettings.js';
 import { convertVerse } from '../../utils/scripture/numbering.js';
-import { chapterPassage, passageCovers, versePassage } from '../../utils/scripture/passage.js';
+import { chapterPassage, versePassage } from '../../utils/scripture/passage.js';
 import { carryOver, selectionOn, toggleVerse } from '../../utils/scripture/selection.js';
 import { ChapterNotes } from './ChapterNotes.js';
 import { ChapterView } from './ChapterView.js';
@@ -22,60 +21,53 @@ import { ReaderFooter, ReaderHeader } from './ReaderBars.js';
 import { VerseSheet } from './VerseSheet.js';
 import { paramsAt, paramsFor, readParams } from './readerParams.js';
 
-/** @param {{params: ReaderParams, onChange: (params: ReaderParams) => void, onBack?: () => void, lastPlace?: Place | null}} props */
-export function Reader({ params, onChange, onBack, lastPlace }) {
+/**
+ * @param {object} props
+ * @param {ReaderParams} props.params
+ * @param {(params: ReaderParams) => void} props.onChange
+ * @param {(place: Place) => void} [props.onRead] Called when the user scrolls or goes elsewhere, and never when the app does.
+ * @param {() => void} [props.onBack]
+ */
+export function Reader({ params, onChange, onRead, onBack }) {
   const { bottom } = useSafeAreaInsets();
   const defaultTranslation = useDefaultTranslation();
-  const savePlace = useSavePlace();
   const view = useRef(/** @type {ChapterHandle | null} */ (null));
   const [sheet, setSheet] = useState(/** @type {'picker' | 'marks' | undefined} */ (undefined));
   const [tapped, setTapped] = useState(/** @type {Passage | undefined} */ (undefined));
 
-  const [firstParams] = useState(params);
-  const place = useMemo(() => {
-    const wanted = readParams(params);
-    // A browser reloads with the chapter in its address, and the verse is remembered.
-    const resumes =
-      wanted &&
-      !wanted.marked &&
-      params === firstParams &&
-      lastPlace?.translation === wanted.chapter.translation &&
-      passageCovers(wanted.chapter, lastPlace.translation, lastPlace.verse);
-    return resumes ? { ...wanted, verse: lastPlace.verse } : wanted;
-  }, [firstParams, lastPlace, params]);
+  const place = useMemo(() => readParams(params), [params]);
   const translation = place?.chapter.translation ?? defaultTranslation;
   const { chapter, failure, retry } = useChapter(place?.chapter);
   const selection = place && selectionOn(tapped, place.chapter);
 
-  const onRead = useCallback(
-    (/** @type {number} */ verse) => savePlace({ translation, verse }),
-    [savePlace, translation],
+  const go = useCallback(
+    /** @param {ReaderParams} next @param {{selection?: Passage, isByUser?: boolean}} [options] */
+    (next, { selection: nextSelection, isByUser = true } = {}) => {
+      setSheet(undefined);
+      setTapped(nextSelection);
+      onChange(next);
+      const reached = readParams(next);
+      if (reached && isByUser)
+        onRead?.({ translation: reached.chapter.translation, verse: reached.verse });
+    },
+    [onChange, onRead],
   );
-  useEffect(() => {
-    if (place) onRead(place.verse);
-  }, [onRead, place]);
 
-  /** @param {ReaderParams} next @param {Passage} [nextSelection] */
-  function go(next, nextSelection) {
-    setSheet(undefined);
-    setTapped(nextSelection);
-    onChange(next);
-  }
-
-  /** @param {Translation} to */
-  function switchTo(to) {
+  /** @param {Translation} to @param {{isByUser?: boolean}} [options] */
+  function switchTo(to, options) {
     if (!place || to === translation) return;
     const inView = view.current?.verseInView((selection ?? place.marked)?.first) ?? place.verse;
     const verse = convertVerse(inView, translation, to);
-    go(
-      paramsAt(to, verse, place.marked && carryOver(place.marked, to, verse)),
-      selection && carryOver(selection, to, verse),
-    );
+    go(paramsAt(to, verse, place.marked && carryOver(place.marked, to, verse)), {
+      ...options,
+      selection: selection && carryOver(selection, to, verse),
+    });
   }
 
   const lastDefault = useRef(defaultTranslation);
   useEffect(() => {
-    if (lastDefault.current !== defaultTranslation) switchTo(defaultTranslation);
+    if (lastDefault.current !== defaultTranslation)
+      switchTo(defaultTranslation, { isByUser: false });
     lastDefault.current = defaultTranslation;
   });
 
@@ -87,8 +79,8 @@ export function Reader({ params, onChange, onBack, lastPlace }) {
     [translation],
   );
   const onOfferKjv = useCallback(
-    (/** @type {number} */ verse) => onChange(paramsFor(versePassage('KJV', verse))),
-    [onChange],
+    (/** @type {number} */ verse) => go(paramsFor(versePassage('KJV', verse))),
+    [go],
   );
 
   return (
@@ -115,7 +107,7 @@ export function Reader({ params, onChange, onBack, lastPlace }) {
           header={chapter && <ChapterNotes chapter={chapter} />}
           onVersePress={onVersePress}
           onOfferKjv={onOfferKjv}
-          onRead={onRead}
+          onRead={(verse) => onRead?.({ translation, verse })}
         />
       )}
       <NoticeSlot layer="panel" />

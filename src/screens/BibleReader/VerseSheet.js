@@ -11,8 +11,8 @@ import { EntryRow } from '../../components/EntryRow.js';
 import { Gutter } from '../../components/Screen.js';
 import { Panel, PanelHeader } from '../../components/Sheet.js';
 import { useAppNavigation } from '../../hooks/useAppNavigation.js';
-import { useMarkActions } from '../../hooks/useBible.js';
 import { useEntryList } from '../../hooks/useEntries.js';
+import { useMarkActions } from '../../hooks/useMarks.js';
 import { useSharing } from '../../hooks/useSharing.js';
 import { quotation } from '../../utils/scripture/bibleLines.js';
 import { convertVerse } from '../../utils/scripture/numbering.js';
@@ -39,20 +39,23 @@ export function VerseSheet({ chapter, selection, onClose }) {
       convertVerse(each.first, each.translation, translation) === first &&
       convertVerse(each.last, each.translation, translation) === last,
   );
-  /** Closes the sheet once a change is stored, and keeps it if that failed. @param {Promise<{error?: unknown}>} change */
-  const finish = async (change) => (await change).error ?? onClose();
+  /** Closes the sheet once a change is stored, and keeps it if that failed. @param {Promise<boolean>} change */
+  const finish = async (change) => (await change) && onClose();
 
   const actions = (
     <Gutter style={styles.actions}>
       <Swatches
         current={verses.map((verse) => chapter.verseMarks.get(verse)?.color)}
         onPick={(/** @type {HighlightColor | null} */ color) =>
-          finish(setHighlight({ translation, verses, color }))
+          finish(setHighlight(selection, color))
         }
       />
       <WrappingRow>
         {bookmark ? (
-          <Button label="Remove bookmark" onPress={() => finish(removeBookmark(bookmark.id))} />
+          <Button
+            label="Remove bookmark"
+            onPress={() => finish(removeBookmark(bookmark, selection))}
+          />
         ) : (
           <Button label="Bookmark" onPress={() => setIsLabelling(true)} />
         )}
@@ -85,10 +88,7 @@ export function VerseSheet({ chapter, selection, onClose }) {
       {isLabelling && (
         <BookmarkSheet
           passage={selection}
-          onSave={(label) => {
-            setIsLabelling(false);
-            finish(addBookmark({ ...selection, label }));
-          }}
+          onSave={(label) => finish(addBookmark(selection, label))}
           onClose={() => setIsLabelling(false)}
         />
       )}

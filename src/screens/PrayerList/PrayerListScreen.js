@@ -1,19 +1,19 @@
 /** @import { EntrySummary } from '../../utils/journal/records.js' */
-import { useFocusEffect } from '@react-navigation/native';
 import capitalize from 'lodash/capitalize.js';
-import { useCallback, useState } from 'react';
-import { View } from 'react-native';
-import { AppText, SectionHeading } from '../../components/AppText.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SectionHeading } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Choice } from '../../components/Chip.js';
 import { EntryList } from '../../components/EntryList.js';
 import { EntryRow } from '../../components/EntryRow.js';
 import { Message } from '../../components/Message.js';
 import { Gutter, Screen, ScreenTitle } from '../../components/Screen.js';
-import { themedStyles } from '../../components/theme.js';
 import { useAppNavigation } from '../../hooks/useAppNavigation.js';
 import { useEntryList, useSetAnswered } from '../../hooks/useEntries.js';
-import { RADIUS, SPACE } from '../../utils/theme/tokens.js';
+import { useNotify } from '../../hooks/useNotices.js';
+import { localDate } from '../../utils/journal/dates.js';
+import { SPACE } from '../../utils/theme/tokens.js';
 
 const EMPTY = {
   all: {
@@ -29,21 +29,20 @@ const EMPTY = {
 const VIEWS = /** @type {const} */ (['all', 'open', 'answered']);
 
 export function PrayerListScreen() {
-  const styles = useStyles();
   const { newNote, openNote } = useAppNavigation();
   const setAnswered = useSetAnswered();
+  const notify = useNotify();
   const [view, setView] = useState(/** @type {typeof VIEWS[number]} */ ('all'));
   const list = useEntryList({ list: 'prayers', prayerStatus: view === 'all' ? undefined : view });
-  // The row moves down to the answered ones, perhaps out of sight, so its undoing stays at hand.
-  const [justAnswered, setJustAnswered] = useState(
-    /** @type {EntrySummary | undefined} */ (undefined),
-  );
-  useFocusEffect(useCallback(() => () => setJustAnswered(undefined), []));
 
-  /** @param {EntrySummary} entry @param {boolean} isAnswered */
-  async function mark(entry, isAnswered) {
-    const { error } = await setAnswered({ id: entry.id, isAnswered });
-    if (!error) setJustAnswered(isAnswered ? entry : undefined);
+  /** The row moves to the other group, perhaps out of sight, so its undoing stays at hand. @param {EntrySummary} entry */
+  async function toggleAnswered({ id, title, answeredAt }) {
+    const { error } = await setAnswered({ id, answeredAt: answeredAt ? null : localDate() });
+    if (error) return;
+    notify({
+      message: answeredAt ? `Reopened “${title}”` : `Marked “${title}” answered`,
+      undo: () => setAnswered({ id, answeredAt }),
+    });
   }
 
   /** @param {EntrySummary} entry @param {number} index */
@@ -65,7 +64,7 @@ export function PrayerListScreen() {
             <Button
               kind={isAnswered ? 'plain' : 'soft'}
               label={isAnswered ? 'Reopen' : 'Mark answered'}
-              onPress={() => mark(entry, !isAnswered)}
+              onPress={() => toggleAnswered(entry)}
             />
           }
         />
@@ -94,29 +93,8 @@ export function PrayerListScreen() {
         renderEntry={renderPrayer}
         empty={<Message {...EMPTY[view]} />}
       />
-      {justAnswered && (
-        <View role="status" style={styles.undo}>
-          <AppText variant="detail" numberOfLines={2} style={styles.undoText}>
-            Moved to answered prayers
-          </AppText>
-          <Button kind="plain" label="Undo" onPress={() => mark(justAnswered, false)} />
-        </View>
-      )}
     </Screen>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  group: { paddingTop: SPACE.gutter },
-  undo: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    marginHorizontal: SPACE.gutter,
-    marginTop: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.softAccent,
-  },
-  undoText: { flex: 1 },
-}));
+const styles = StyleSheet.create({ group: { paddingTop: SPACE.gutter } });

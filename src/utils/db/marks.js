@@ -1,6 +1,6 @@
 /** @import { Bookmark, Highlight, HighlightColor, ReadingPosition } from '../journal/records.js' */
 /** @import { Passage, Translation } from '../scripture/numbering.js' */
-/** @import { Database } from './database.js' */
+/** @import { Connection, Database } from './database.js' */
 import { timestamp } from '../journal/dates.js';
 import { convertVerse, spansIn } from '../scripture/numbering.js';
 import { BOOKMARKS, HIGHLIGHTS, LIST, READING_POSITION, newStamps } from './tables.js';
@@ -16,6 +16,18 @@ export const putHighlight = (highlight) =>
 
 /** @param {ReadingPosition} position */
 export const putReadingPosition = (position) => READING_POSITION.put({ ...position, slot: 1 });
+
+/**
+ * Moves the reading place to the same words in a translation. Nothing was read, so it is no newer.
+ * @param {Connection} connection
+ * @param {Translation} translation
+ */
+export async function translatePosition(connection, translation) {
+  const [stored] = await connection.query(READING_POSITION.select);
+  if (!stored) return;
+  const verse = convertVerse(stored.verse, stored.translation, translation);
+  await connection.batch([putReadingPosition({ ...stored, translation, verse })]);
+}
 
 /** @param {Database} db */
 export const markStore = (db) => ({
@@ -43,7 +55,10 @@ export const markStore = (db) => ({
     return { highlights, bookmarks };
   },
 
-  /** @param {{translation: Translation, verses: number[], color: HighlightColor | null}} change */
+  /**
+   * @param {{translation: Translation, verses: number[], color: HighlightColor | null}} change
+   * @returns {Promise<string[]>} The ids of the highlights that it removed.
+   */
   setHighlight: ({ translation, verses, color }) =>
     db.transaction(async (connection) => {
       const now = timestamp();
@@ -66,14 +81,34 @@ export const markStore = (db) => ({
             )
           : rows.map((row) => putHighlight({ ...row, deletedAt: row.deletedAt ?? now })),
       );
+      return color ? [] : rows.filter((row) => !row.deletedAt).map((row) => row.id);
     }),
 
-  /** @param {Passage & {label: string}} bookmark */
-  addBookmark: (bookmark) => db.batch([BOOKMARKS.put({ ...bookmark, ...newStamps(timestamp()) })]),
+  /** Asking twice adds one. @param {Passage & {label: string}} bookmark */
+  addBookmark: ({ translation, first, last, label }) =>
+    db.transaction(async (connection) => {
+      const [twin] = await connection.query(
+        'SELECT id FROM bookmarks WHERE deletedAt IS NULL AND translation = ? AND first = ? AND last = ? AND label = ?',
+        [translation, first, last, label],
+      );
+      if (twin) return;
+      await connection.batch([
+        BOOKMARKS.put({ translation, first, last, label, ...newStamps(timestamp()) }),
+      ]);
+    }),
 
   /** @param {string} id */
   removeBookmark: (id) =>
     db.batch([['UPDATE bookmarks SET deletedAt = ? WHERE id = ?', [timestamp(), id]]]),
+
+  /** A removed mark keeps its colour or label, so it comes back as it was. @param {string[]} ids */
+  bringBackMarks: (ids) =>
+    db.batch(
+      ['highlights', 'bookmarks'].map((table) => [
+        `UPDATE ${table} SET deletedAt = NULL, updatedAt = ? WHERE deletedAt IS NOT NULL AND id IN ${LIST}`,
+        [timestamp(), JSON.stringify(ids)],
+      ]),
+    ),
 
   /** @type {() => Promise<ReadingPosition | null>} */
   readPosition: async () => (await db.query(READING_POSITION.select))[0] ?? null,

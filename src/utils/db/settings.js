@@ -1,6 +1,7 @@
 /** @import { Settings } from '../journal/settings.js' */
 /** @import { Database } from './database.js' */
 import { DEFAULT_SETTINGS } from '../journal/settings.js';
+import { translatePosition } from './marks.js';
 
 /** @param {Database} db */
 export const settingsStore = (db) => ({
@@ -12,10 +13,14 @@ export const settingsStore = (db) => ({
 
   /** @param {Partial<Settings>} changes */
   saveSettings: (changes) =>
-    db.batch(
-      Object.entries(changes).map((pair) => [
-        'INSERT OR REPLACE INTO settings VALUES (?, ?)',
-        pair,
-      ]),
-    ),
+    db.transaction(async (connection) => {
+      await connection.batch(
+        Object.entries(changes).map((pair) => [
+          'INSERT OR REPLACE INTO settings VALUES (?, ?)',
+          pair,
+        ]),
+      );
+      // The reader resumes in a new default translation.
+      if (changes.translation) await translatePosition(connection, changes.translation);
+    }),
 });

@@ -1,5 +1,12 @@
 /** @import { Passage, Translation } from './numbering.js' */
+import { hasText } from './numbering.js';
 import { chapterPassage, passageCovers, versePassage, versesOf } from './passage.js';
+
+/** @type {(translation: Translation, verses: number[]) => Passage | undefined} */
+const spanning = (translation, verses) =>
+  verses.length > 0
+    ? { translation, first: verses[0], last: verses[verses.length - 1] }
+    : undefined;
 
 /**
  * The selection after a tap: outside it extends it, and on an end takes that verse off.
@@ -22,17 +29,19 @@ export const carryOver = (passage, to, shownVerse) => {
   const verses = versesOf(chapterPassage(to, shownVerse)).filter((verse) =>
     passageCovers(passage, to, verse),
   );
-  return verses.length > 0
-    ? { translation: to, first: verses[0], last: verses[verses.length - 1] }
-    : undefined;
+  return spanning(to, verses);
 };
 
 /**
- * A selection counts only on the page where it was made.
+ * A selection counts only on the page where it was made. It never starts or ends on a verse with no
+ * text, which could be neither tapped off, copied nor quoted.
  * @type {(selection: Passage | undefined, chapter: Passage) => Passage | undefined}
  */
 export const selectionOn = (selection, chapter) =>
   selection?.translation === chapter.translation &&
   passageCovers(chapter, chapter.translation, selection.first)
-    ? selection
+    ? spanning(
+        chapter.translation,
+        versesOf(selection).filter((verse) => hasText(chapter.translation, verse)),
+      )
     : undefined;

@@ -1,0 +1,39 @@
+/** @import { ReaderParams } from '../../hooks/useAppNavigation.js' */
+/** @import { Place } from '../../hooks/useReadingPosition.js' */
+/** @import { Translation } from '../../utils/scripture/numbering.js' */
+import { convertVerse, verseId } from '../../utils/scripture/numbering.js';
+import { passageCovers } from '../../utils/scripture/passage.js';
+import { paramsAt, readParams } from './readerParams.js';
+
+const FIRST_VISIT = verseId(43, 1, 1);
+
+/** Whether the tab has no address yet, or one from outside that names a passage. @param {ReaderParams} [params] */
+export const needsOpening = (params) =>
+  !params?.osis || (!params.scrollTo && readParams(params) !== undefined);
+
+/**
+ * What the Bible tab shows when it is opened, and the place to store if that counts as reading.
+ * Following a link does. Merely opening the tab must not, or its place would be newer than a backup's.
+ * @param {ReaderParams} params
+ * @param {Place | null} stored
+ * @param {Translation} defaultTranslation
+ * @returns {{shown: ReaderParams, read?: Place}}
+ */
+export function openTab(params, stored, defaultTranslation) {
+  const last = stored ?? { translation: defaultTranslation, verse: FIRST_VISIT };
+  const linked = readParams(params);
+  if (!linked) {
+    const { translation = last.translation } = params;
+    return {
+      shown: paramsAt(translation, convertVerse(last.verse, last.translation, translation)),
+    };
+  }
+  const { chapter, marked, verse } = linked;
+  const { translation } = chapter;
+  // A browser reloads with only the chapter in its address.
+  const resumes =
+    !marked && translation === last.translation && passageCovers(chapter, translation, last.verse);
+  return resumes
+    ? { shown: { scrollTo: { verse: last.verse } } }
+    : { shown: { scrollTo: { verse } }, read: { translation, verse } };
+}
