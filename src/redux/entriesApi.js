@@ -67,7 +67,10 @@ export const entriesApi = api.injectEndpoints({
       queryFn: calling(({ journal }, /** @type {string} */ id) => journal.clearVersions(id)),
       invalidatesTags: ['Entries'],
     }),
-    purge: build.mutation({ queryFn: calling(({ journal }) => journal.purge()) }),
+    purge: build.mutation({
+      queryFn: calling(({ journal }) => journal.purge()),
+      invalidatesTags: (count) => (count ? ['Entries'] : []),
+    }),
   }),
 });
 

@@ -96,7 +96,8 @@ export function Editor({ opened }) {
           tray={
             <PassageTray
               links={links}
-              current={current}
+              // The note itself needs the room that a problem leaves.
+              current={autosave.failure || overLimit ? undefined : current}
               onOpen={openPassage}
               onRemove={remove}
               onInsert={fields.insertBelowCursor}

@@ -9,7 +9,7 @@ const STATUS = {
   saving: 'Saving…',
   saved: 'Saved',
   failed: 'Can’t save',
-  overLimit: 'Saved, but too long',
+  overLimit: 'Too long',
 };
 
 /** @param {{state: keyof typeof STATUS, onBack: () => void, onDetails: () => void}} props */

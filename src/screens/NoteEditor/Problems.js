@@ -1,7 +1,7 @@
 /** @import { Draft } from '../../utils/journal/records.js' */
 import isEqual from 'lodash/isEqual.js';
 import { useEffect, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { WrappingRow } from '../../components/ControlRows.js';
@@ -14,18 +14,16 @@ import { RADIUS, SPACE } from '../../utils/theme/tokens.js';
 function Problem({ message, action, onPress }) {
   const styles = useStyles();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="always"
-      style={styles.problem}
-      contentContainerStyle={styles.content}
-    >
-      <AppText role="alert" aria-live="polite" variant="detail" tone="danger">
-        {message}
-      </AppText>
+    <View style={styles.problem}>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="always">
+        <AppText role="alert" aria-live="polite" variant="detail" tone="danger">
+          {message}
+        </AppText>
+      </ScrollView>
       <WrappingRow>
         <Button kind="plain" label={action} onPress={onPress} />
       </WrappingRow>
-    </ScrollView>
+    </View>
   );
 }
 
@@ -63,7 +61,7 @@ export function useOverLimit(form) {
 /** @param {{problems: string[], partCount: number, onSplit: () => void}} props */
 export const OverLimit = ({ problems, partCount, onSplit }) => (
   <Problem
-    message={[...problems, 'Every word is kept.'].join(' ')}
+    message={[...problems, 'Every word is saved.'].join(' ')}
     action={
       partCount === 1
         ? 'Move the rest into the note'
@@ -75,12 +73,12 @@ export const OverLimit = ({ problems, partCount, onSplit }) => (
 
 const useStyles = themedStyles(({ colors }) => ({
   problem: {
-    flexGrow: 0,
-    maxHeight: '30%',
+    maxHeight: '35%',
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.md,
     marginHorizontal: SPACE.gutter,
     borderWidth: 1,
     borderColor: colors.danger,
     borderRadius: RADIUS.control,
   },
-  content: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md },
 }));

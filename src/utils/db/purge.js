@@ -29,7 +29,7 @@ export async function compactSearchIndex(db) {
 
 /** @param {Database} db */
 export const journalPurge = (db) => ({
-  /** Looks at the clock, and removes for good whatever has waited out its countdown. */
+  /** Looks at the clock, and removes for good whatever has waited out its countdown. Resolves to how many. */
   async purge() {
     const expired = await db.transaction(async (connection) => {
       const now = Date.now();
@@ -61,5 +61,6 @@ export const journalPurge = (db) => ({
       return runOut;
     });
     if (expired.some((row) => row.kind === 'entries')) await compactSearchIndex(db);
+    return expired.length;
   },
 });

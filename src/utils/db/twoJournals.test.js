@@ -19,9 +19,11 @@ const step = fc.record({
 
 /** Plays the steps, and checks after each that no journal has lost a word that it once had. */
 async function play(steps) {
-  const devices = [];
-  for (const _ of [0, 1])
-    devices.push({ journal: await testJournal(), clockError: 0, owed: new Set() });
+  const devices = [await testJournal(), await testJournal()].map((journal) => ({
+    journal,
+    clockError: 0,
+    owed: new Set(),
+  }));
   const backups = [];
   const chosenToGo = new Set();
   let [time, made] = [START, 0];

@@ -15,7 +15,7 @@ export const dayOfYear = (date) => dayjs(date).diff(dayjs(date).startOf('year'),
 export const formatDate = (date) => dayjs(date).format('D MMM YYYY');
 
 /** "5 Jan 2027, 10:42 am" @param {string} moment */
-export const formatMoment = (moment) => dayjs(moment).format('D MMM YYYY, h:mm a');
+export const formatMoment = (moment) => dayjs(moment).format('D MMM YYYY, h:mm\u00a0a');
 
 /** "Tuesday 5 January" @param {string} date */
 export const formatWeekday = (date) => dayjs(date).format('dddd D MMMM');
