@@ -66,7 +66,7 @@ for (const [name, driver] of Object.entries(DRIVERS)) {
         draft: {
           ...blankDraft('study'),
           title: 'Grace',
-          body: 'God’s timing',
+          body: 'God’s \0 \ud83d timing',
           tags: ['hope'],
         },
       });

@@ -4,7 +4,7 @@ import { timestamp } from '../journal/dates.js';
 import { contentOf, isSameNote } from '../journal/entry.js';
 import { removesMuch } from '../journal/history.js';
 import { mergeEntry } from '../journal/merge.js';
-import { putEntry, readEntries, removeEntries } from './entryRows.js';
+import { putEntries, readEntries, removeEntries } from './entryRows.js';
 import { restoreEntries } from './restoreEntries.js';
 import { IS_OF_LIVE_ENTRY } from './tables.js';
 import { hasVersions, keepVersion } from './versions.js';
@@ -41,7 +41,7 @@ async function saveEdit(connection, edit) {
 
   const isChanged = !stored || !isSameNote(stored, entry);
   const statements = isChanged
-    ? putEntry({ createdAt: now, ...stored, ...entry, updatedAt: now }, stored)
+    ? putEntries([{ entry: { createdAt: now, ...stored, ...entry, updatedAt: now }, stored }])
     : [];
   if (tagText !== (stored?.tagText ?? ''))
     statements.push(['UPDATE entries SET tagText = ? WHERE id = ?', [tagText, id]]);

@@ -29,58 +29,66 @@ export const readEntries = async (connection, ids) => {
   );
 };
 
-/** @typedef {Pick<Entry, 'speaker' | 'church' | 'tags'>} Labelled */
-
-/** @param {Labelled} entry */
+/** @param {Note} entry */
 const labelsOf = ({ speaker, church, tags }) =>
   [['speaker', speaker], ['church', church], ...tags.map((tag) => ['tag', tag])]
     .filter(([, value]) => value && !lengthProblem('label', value))
     .map(([field, value]) => [field, labelKey(value), value]);
 
-/** @type {(entry: Labelled & {id: string}) => Statement} */
-const addLabels = (entry) => [
-  `INSERT OR IGNORE INTO labels
-    SELECT value ->> 0, value ->> 1, ${KEY_OF_ENTRY}, value ->> 2 FROM json_each(?)`,
-  [entry.id, JSON.stringify(labelsOf(entry))],
-];
-
 /** @param {Link[]} links */
-const linkKeys = (links) =>
-  links.map((link) => `${link.first} ${link.last} ${link.translation} ${link.source}`).sort();
-
-/** @type {(id: string, links: Link[]) => Statement} */
-const addLinks = (id, links) => [
-  `INSERT OR IGNORE INTO links SELECT ${KEY_OF_ENTRY},
-    value ->> 'first', value ->> 'last', value ->> 'translation', value ->> 'source' FROM json_each(?)`,
-  [id, JSON.stringify(links)],
-];
+const linksOf = (links) =>
+  links.map(({ first, last, translation, source }) => [first, last, translation, source]).sort();
 
 /**
- * Writes an entry with all its rows, which always go together.
- * @param {Note & Stamps} note
- * @param {Entry} [stored] What it replaces.
- * @returns {Statement[]}
+ * Inserts rows that each start with their entry's id, which is stored as its key. One statement for
+ * all of them, since FTS5 writes out a new segment of its index after each.
+ * @type {(into: string, rows: unknown[][]) => Statement[]}
  */
-export function putEntry(note, stored) {
-  const entry = { ...note, ...storedFields(note) };
-  const { id, title, body, speaker, church, tags, links } = entry;
-  /** @type {Statement[]} */
-  const statements = [
-    ENTRIES.put({ ...entry, tags: JSON.stringify(tags) }),
+const insertRows = (into, rows) => {
+  if (rows.length === 0) return [];
+  const values = rows[0].slice(1).map((_, index) => `value ->> ${index + 1}`);
+  return [
     [
-      `INSERT OR REPLACE INTO search (rowid, title, body, details) VALUES (${KEY_OF_ENTRY}, ?, ?, ?)`,
-      [id, fold(title), fold(body), fold([speaker, church, ...tags].join('\n'))],
+      `INSERT OR REPLACE INTO ${into} SELECT entries.key, ${values}
+      FROM json_each(?) CROSS JOIN entries ON entries.id = value ->> 0`,
+      [JSON.stringify(rows)],
     ],
   ];
-  /** @type {(table: string, add: Statement) => void} */
-  const replace = (table, add) => {
-    if (stored) statements.push([`DELETE FROM ${table} WHERE entryKey = ${KEY_OF_ENTRY}`, [id]]);
-    statements.push(add);
+};
+
+/**
+ * Writes entries with all their rows, which always go together.
+ * @param {{entry: Note & Stamps, stored?: Entry}[]} changes Each with what it replaces.
+ * @returns {Statement[]}
+ */
+export function putEntries(changes) {
+  const entries = changes.map(({ entry }) => ({ ...entry, ...storedFields(entry) }));
+  /** @type {(table: string, columns: string, rowsOf: (entry: Note) => unknown[][]) => Statement[]} */
+  const replaceChanged = (table, columns, rowsOf) => {
+    /** @type {Statement[]} */
+    const removals = [];
+    const rows = entries.flatMap((entry, index) => {
+      const { stored } = changes[index];
+      const wanted = rowsOf(entry);
+      if (stored && isEqual(wanted, rowsOf(stored))) return [];
+      if (stored)
+        removals.push([`DELETE FROM ${table} WHERE entryKey = ${KEY_OF_ENTRY}`, [entry.id]]);
+      return wanted.map((row) => [entry.id, ...row]);
+    });
+    return [...removals, ...insertRows(`${table} (entryKey, ${columns})`, rows)];
   };
-  if (!isEqual(labelsOf(entry), stored && labelsOf(stored))) replace('labels', addLabels(entry));
-  if (!isEqual(linkKeys(links), linkKeys(stored?.links ?? [])))
-    replace('links', addLinks(id, links));
-  return statements;
+  return [
+    ...entries.map((entry) => ENTRIES.put({ ...entry, tags: JSON.stringify(entry.tags) })),
+    ...replaceChanged('labels', 'field, labelKey, value', labelsOf),
+    ...replaceChanged('links', 'first, last, translation, source', (entry) => linksOf(entry.links)),
+    ...insertRows(
+      'search (rowid, title, body, details)',
+      entries.map(({ id, title, body, speaker, church, tags }) => [
+        id,
+        ...[title, body, [speaker, church, ...tags].join('\n')].map(fold),
+      ]),
+    ),
+  ];
 }
 
 /** Its links, labels and versions go with it. @type {(ids: string[]) => Statement[]} */

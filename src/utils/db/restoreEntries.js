@@ -3,7 +3,7 @@
 import { isWrittenLater } from '../journal/dates.js';
 import { isSameContent } from '../journal/entry.js';
 import { mergeEntry } from '../journal/merge.js';
-import { putEntry, readEntries } from './entryRows.js';
+import { putEntries, readEntries } from './entryRows.js';
 import { keepVersion, readPasts } from './versions.js';
 
 /** @typedef {'added' | 'broughtBack' | 'updated' | 'unchanged' | 'copied'} Outcome */
@@ -45,7 +45,7 @@ export async function restoreEntries(connection, incoming) {
     if (stored && !isSameContent(stored, entry))
       await keepVersion(connection, stored.id, { content: stored, isBeforeRemoval: false });
   }
-  await connection.batch(changes.flatMap(({ entry, stored }) => putEntry(entry, stored)));
+  await connection.batch(putEntries(changes));
   const ofCopies = await restoreEntries(
     connection,
     merges.flatMap(({ copy }) => copy ?? []),
