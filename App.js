@@ -8,6 +8,7 @@ import { Launch } from './src/components/Launch.js';
 import { KeyboardProvider } from './src/components/keyboard';
 import { ThemeProvider } from './src/components/theme.js';
 import { AppShell } from './src/navigation/AppShell.js';
+import { damageFound } from './src/redux/noticesSlice.js';
 import { createStore } from './src/redux/store.js';
 import { launchTheme } from './src/utils/device/appearance';
 import { startUp } from './src/utils/device/startup.js';
@@ -23,7 +24,11 @@ export default function App({ restart }) {
   useEffect(() => {
     if (failure) return;
     startUp(setProgress).then(
-      ({ services, settings }) => setStore(createStore(services, settings)),
+      ({ services, settings }) => {
+        const created = createStore(services, settings);
+        if (services.journal.isDamaged) created.dispatch(damageFound());
+        setStore(created);
+      },
       (error) => setFailure(describeFailure(error)),
     );
   }, [failure]);

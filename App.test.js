@@ -11,6 +11,7 @@ import FileShare from 'react-native-share';
 import App from './App.js';
 import { BIBLE_FILE } from './src/utils/db/bibleFile.js';
 import * as dates from './src/utils/journal/dates.js';
+import { withBrokenPage } from './test/brokenPage.js';
 
 configure({ asyncUtilTimeout: 10000 });
 // Query results arrive between the test's steps, as they do on a phone.
@@ -141,7 +142,7 @@ describe.each(['ios', 'android'])('files on %s', (system) => {
   beforeEach(async () => {
     fs.rmSync(`${CacheDir}/outgoing`, { recursive: true, force: true });
     open('settings');
-    await screen.findByText('Settings', { role: 'heading' });
+    await screen.findByRole('button', { name: 'Back up' });
     platform = jest.replaceProperty(Platform, 'OS', system);
   });
   afterEach(() => platform.restore());
@@ -221,6 +222,29 @@ test('Home never warns that a phone may clear the journal', async () => {
   open('');
   await screen.findAllByTestId('entry-row');
   expect(screen.queryByText(/may clear your journal/)).toBeNull();
+});
+
+test('damage that a backup finds is remembered until the file is whole', async () => {
+  const path = `${IOS_LIBRARY_PATH}/journal.sqlite`;
+  const mark = `${BlobUtil.fs.dirs.DocumentDir}/journal-damaged`;
+  const offer = () => screen.findByRole('button', { name: 'Save the journal file' });
+  const whole = fs.readFileSync(path);
+  fs.writeFileSync(path, withBrokenPage(whole));
+  open('settings');
+  await press('Back up');
+  await offer();
+  await waitFor(() => expect(fs.existsSync(mark)).toBe(true));
+
+  screen.unmount();
+  open('');
+  expect(await offer()).toBeOnTheScreen();
+
+  screen.unmount();
+  fs.writeFileSync(path, whole);
+  open('');
+  await screen.findAllByTestId('entry-row');
+  expect(screen.queryByText('Your journal needs attention')).toBeNull();
+  expect(fs.existsSync(mark)).toBe(false);
 });
 
 test('both native projects ship the Bible under its current name', () => {

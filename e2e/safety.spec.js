@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import Sqlite from 'better-sqlite3';
 import { serve } from '../scripts/serve.js';
+import { withBrokenPage } from '../test/brokenPage.js';
 import {
   SAMPLE_BACKUP,
   button,
@@ -46,6 +47,39 @@ for (const [kind, bytes] of Object.entries({
     expect((await download(page, 'Save the journal file')).equals(bytes)).toBe(true);
   });
 }
+
+test('damage that a transfer finds offers the file, at every start until it is mended', async ({
+  page,
+}) => {
+  const offer = button(page, 'Save the journal file');
+  await openWith(page, RELEASED);
+  await expect(rows(page)).toHaveCount(5);
+  const whole = await journalFile(page);
+  const broken = withBrokenPage(whole);
+  expect(broken.length).toBeGreaterThan(4.2e6);
+  await journalFile(page, broken);
+
+  await page.goto('/settings');
+  await text(page, 'No backup yet').waitFor();
+  await expect(offer).toBeHidden();
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await press(page, 'Back up');
+    await expect(offer).toBeVisible();
+    await press(page, 'Close');
+    await expect(page.getByRole('alert')).toHaveText(/^No backup was made.*damaged/);
+  }
+
+  await page.goto('/');
+  const file = new Sqlite(await download(page, 'Save the journal file'));
+  expect(file.prepare('SELECT title FROM entries').pluck().all()).toContain('All things for good');
+  await press(page, 'Close');
+  await expect(rows(page).first()).toBeVisible();
+
+  await journalFile(page, whole);
+  await writeNote(page, 'whole again');
+  await expect(offer).toBeHidden();
+  expect(await page.evaluate(() => localStorage.journalDamaged)).toBeUndefined();
+});
 
 test('with storage full the text stays, can be copied, and is saved once there is room', async ({
   startBrowser,

@@ -71,10 +71,10 @@ test('a download that the browser blocks is not called a backup', async ({ start
 });
 
 /** Leaves a restore under way, and resolves to the way to let it finish. */
-async function startRestore(page) {
+async function startRestore(page, file = SAMPLE_BACKUP) {
   const chooser = page.waitForEvent('filechooser');
   await press(page, 'Restore');
-  return async () => (await chooser).setFiles(SAMPLE_BACKUP);
+  return async () => (await chooser).setFiles(file);
 }
 
 test('progress and result are in view with large text, wherever Settings is scrolled', async ({
@@ -104,6 +104,39 @@ test('a result follows the user into a note, and waits in Settings', async ({ pa
   await press(page, 'Back');
   await openTab(page, 'Settings');
   await expect(page.getByRole('main').getByRole('alert')).toContainText('5 entries added');
+});
+
+test('a restore that runs out of room shows what it kept, and a second finishes it', async ({
+  startBrowser,
+  baseURL,
+}) => {
+  const backup = JSON.parse(readFileSync(SAMPLE_BACKUP));
+  const entries = Array.from({ length: 200 }, (_, index) => ({
+    ...backup.entries[0],
+    id: `00000000-0000-4000-8000-000000001${String(index).padStart(3, '0')}`,
+    body: 'Amen. '.repeat(8000),
+    links: [],
+  }));
+  const file = asFile(JSON.stringify({ ...backup, entries }));
+  const page = await startBrowser();
+  await page.goto('/');
+  await text(page, 'No notes yet').waitFor();
+  const devtools = await page.context().newCDPSession(page);
+  const { usage } = await devtools.send('Storage.getUsageAndQuota', { origin: baseURL });
+  await devtools.send('Storage.overrideQuotaForOrigin', {
+    origin: baseURL,
+    quotaSize: usage + 4e6,
+  });
+  await openTab(page, 'Settings');
+  await (
+    await startRestore(page, file)
+  )();
+  await expect(page.getByRole('alert')).toContainText(/storage is full.*again will finish it/);
+  await openTab(page, 'Home');
+  await expect(rows(page).first()).toBeVisible();
+
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  expect(await restore(page, file)).toMatch(/^Restored\. \d+ entries added.* \d+ already here/);
 });
 
 test('settings apply at once and last, with the theme in place before any script', async ({

@@ -20,6 +20,9 @@ export const noticesSlice = createSlice({
     noticeExpired(state) {
       state.notice = null;
     },
+    damageFound(state) {
+      state.isDamageShown = true;
+    },
     damageAcknowledged(state) {
       state.isDamageShown = false;
       state.wasDamageSeen = true;
@@ -36,4 +39,5 @@ export const noticesSlice = createSlice({
     }),
 });
 
-export const { noticeRaised, noticeExpired, damageAcknowledged } = noticesSlice.actions;
+export const { noticeRaised, noticeExpired, damageFound, damageAcknowledged } =
+  noticesSlice.actions;

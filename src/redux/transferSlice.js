@@ -6,7 +6,7 @@ import { backupReport, exportReport } from '../utils/backup/fileReport.js';
 import { restoreReport } from '../utils/backup/restoreReport.js';
 import { localDate, timestamp } from '../utils/journal/dates.js';
 import { JournalError, describeFailure } from '../utils/journal/failure.js';
-import { noticeRaised } from './noticesSlice.js';
+import { damageFound, noticeRaised } from './noticesSlice.js';
 import { journalChanged } from './outsideChangesSlice.js';
 import { settingsApi } from './settingsSlice.js';
 
@@ -73,8 +73,9 @@ const job =
       });
       end(message ? { message } : null);
     } catch (error) {
-      const { message } = describeFailure(error);
+      const { kind, message } = describeFailure(error);
       end({ message: `${failed} ${message}`, isError: true });
+      if (kind === 'damaged') dispatch(damageFound());
     }
   };
 
