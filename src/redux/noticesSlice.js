@@ -20,6 +20,9 @@ export const noticesSlice = createSlice({
     noticeExpired(state) {
       state.notice = null;
     },
+    damageFound(state) {
+      state.isDamageShown = true;
+    },
     damageAcknowledged(state) {
       state.isDamageShown = false;
       state.wasDamageSeen = true;
@@ -46,7 +49,8 @@ export const noticesSlice = createSlice({
   },
 });
 
-export const { noticeRaised, noticeExpired, damageAcknowledged } = noticesSlice.actions;
+export const { noticeRaised, noticeExpired, damageFound, damageAcknowledged } =
+  noticesSlice.actions;
 
 /** Takes a notice away, unless another has replaced it. @type {(notice: Notice) => import('./services.js').Thunk} */
 export const noticeWithdrawn = (notice) => (dispatch, getState) => {
