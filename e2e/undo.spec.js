@@ -12,7 +12,7 @@ test('a removed bookmark comes back with its label, from the panel or the list',
   await bookmark(page, 35, 'For grief');
   await verse(page, 35).click();
   await press(page, 'Remove bookmark');
-  await expect(offer(page)).toContainText('bookmark on John 11:35');
+  await expect(offer(page)).toContainText('John 11:35 bookmark removed');
   await press(page, 'Undo', 'Bookmarks and highlights', 'Remove bookmark on John 11:35');
   await expect(text(page, 'Nothing marked yet')).toBeVisible();
   await expect(offer(page)).toHaveCount(1);
@@ -29,7 +29,7 @@ test('removed highlights come back each in its own colour', async ({ page }) => 
   await verse(page, 1).click();
   await verse(page, 3).click();
   await press(page, 'Remove highlight');
-  await expect(offer(page)).toContainText('highlight on John 3:1–3');
+  await expect(offer(page)).toContainText('John 3:1–3 highlight removed');
   await expect(verse(page, 1)).not.toHaveCSS('background-color', GREEN);
   await press(page, 'Undo');
   await expect(verse(page, 1)).toHaveCSS('background-color', GREEN);
@@ -44,7 +44,7 @@ test('undoing “Reopen” brings back the day that the prayer was answered', as
   await expect(offer(page)).toContainText('For rain');
   await page.clock.setSystemTime('2027-03-01T10:00:00');
   await press(page, 'Reopen');
-  await expect(offer(page)).toContainText('Reopened “For rain”');
+  await expect(offer(page)).toContainText('Reopened: For rain');
   await press(page, 'Undo');
   await expect(rows(page)).toContainText('Answered 10 Jan 2027');
 });

@@ -50,7 +50,7 @@ export const DateField = ({ label, value, onChange }) => {
     edit.before = edit.passedOn = field.value = value;
   }
 
-  const problem = `That is not a valid date, so it stays ${formatDate(value)}.`;
+  const problem = `What was typed is not a valid date, so it stays ${formatDate(value)}.`;
   return (
     <Field label={label} problem={state === 'refused' ? problem : undefined}>
       <input

@@ -47,7 +47,7 @@ export function Toast({ notice: { message, isError, canUndo }, ...actions }) {
       <AppText
         variant={isError ? 'control' : 'detail'}
         tone={isError ? 'onAccent' : 'text'}
-        numberOfLines={canUndo ? 3 : undefined}
+        numberOfLines={canUndo ? 2 : undefined}
         style={styles.message}
       >
         {message}
@@ -60,7 +60,11 @@ export function Toast({ notice: { message, isError, canUndo }, ...actions }) {
 const useStyles = themedStyles(({ colors }) => ({
   toast: {
     flexDirection: 'row',
+    // With large text the button takes a line of its own, which leaves room for the thing's name.
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
+    alignContent: 'center',
     minHeight: TARGET,
     marginHorizontal: SPACE.gutter,
     marginVertical: SPACE.sm,
@@ -68,6 +72,12 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.softAccent,
   },
   error: { backgroundColor: colors.danger },
-  message: { flex: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+  },
   undo: { alignSelf: 'stretch', paddingLeft: SPACE.xs, paddingRight: SPACE.lg },
 }));

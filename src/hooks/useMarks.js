@@ -28,7 +28,7 @@ export function useMarkActions() {
       });
       if (removed?.length) {
         notify({
-          message: `Removed the highlight on ${passageName(passage)}`,
+          message: `${passageName(passage)} highlight removed`,
           undo: () => bringBack(removed),
         });
       }
@@ -40,7 +40,7 @@ export function useMarkActions() {
     async removeBookmark({ id }, shownAs) {
       if ((await removeBookmark(id)).error) return false;
       notify({
-        message: `Removed the bookmark on ${passageName(shownAs)}`,
+        message: `${passageName(shownAs)} bookmark removed`,
         undo: () => bringBack([id]),
       });
       return true;

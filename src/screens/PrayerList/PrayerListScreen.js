@@ -40,7 +40,7 @@ export function PrayerListScreen() {
     const { error } = await setAnswered({ id, answeredAt: answeredAt ? null : localDate() });
     if (error) return;
     notify({
-      message: answeredAt ? `Reopened “${title}”` : `Marked “${title}” answered`,
+      message: `${answeredAt ? 'Reopened' : 'Answered'}: ${title}`,
       undo: () => setAnswered({ id, answeredAt }),
     });
   }
