@@ -24,6 +24,7 @@ import { storageError } from './storageError.js';
 export function createDatabase(driver, { onDamage } = {}) {
   /** @type {Promise<unknown>} */
   let queue = Promise.resolve();
+  let waitingCount = 0;
   let isDamaged = false;
 
   /** @type {Driver['run']} */
@@ -37,7 +38,11 @@ export function createDatabase(driver, { onDamage } = {}) {
 
   /** @template T @param {() => Promise<T>} work */
   function enqueue(work) {
-    const result = queue.then(work);
+    waitingCount += 1;
+    const result = queue.then(() => {
+      waitingCount -= 1;
+      return work();
+    });
     queue = result.catch((error) => {
       if (isDamaged || describeFailure(error).kind !== 'damaged') return;
       isDamaged = true;
@@ -60,6 +65,8 @@ export function createDatabase(driver, { onDamage } = {}) {
     });
 
   return {
+    /** For a long transaction that can end early. */
+    hasWorkWaiting: () => waitingCount > 0,
     /** For reading. @type {Connection['query']} */
     query: (sql, params) => enqueue(() => direct.query(sql, params)),
     /** All or nothing. @type {Connection['batch']} */

@@ -19,16 +19,13 @@ const forEachStep = async (db, which, visit, onProgress) => {
   const rows = await db.query(
     `SELECT id, deletedAt, octet_length(body) AS size FROM entries ${which}`,
   );
-  await inSteps(
-    rows,
-    (row) => row.size,
-    async (step) => {
-      const ids = step.map((row) => row.id);
-      const entries = await readEntries(db, ids);
-      await visit(ids.flatMap((id) => entries.get(id) ?? []));
-    },
-    onProgress,
-  );
+  const steps = inSteps(rows, (row) => row.size);
+  for (const [index, step] of steps.entries()) {
+    const ids = step.map((row) => row.id);
+    const entries = await readEntries(db, ids);
+    await visit(ids.flatMap((id) => entries.get(id) ?? []));
+    onProgress((index + 1) / steps.length);
+  }
   return rows.filter((row) => !row.deletedAt).length;
 };
 

@@ -9,6 +9,9 @@ import { restoreEntries } from './restoreEntries.js';
 import { inSteps } from './steps.js';
 import { BOOKMARKS } from './tables.js';
 
+// Committing rewrites much of each index, so it is put off while nothing waits.
+const STEPS_PER_COMMIT = 20;
+
 /** @type {(connection: Connection, backup: Records) => Promise<number>} */
 const restoreMarks = async (connection, backup) => {
   const local = await readAllMarks(connection);
@@ -35,21 +38,22 @@ const restoreMarks = async (connection, backup) => {
 /** @param {Database} db */
 export const journalRestore = (db) => ({
   /**
-   * In short transactions, so that saves go in between. Each only adds to the journal, so a restore
+   * Commits as soon as a save or a search is waiting. It only adds to the journal, so a restore
    * that stops halfway has done no harm, and the next one finishes it.
    * @type {(backup: Records, onProgress: OnProgress) => Promise<RestoreCounts>}
    */
   async restore(backup, onProgress) {
     const counts = { added: 0, broughtBack: 0, updated: 0, unchanged: 0, copied: 0 };
-    await inSteps(
-      backup.entries,
-      (entry) => entry.body.length,
-      async (entries) => {
-        const outcomes = await db.transaction((connection) => restoreEntries(connection, entries));
-        for (const outcome of outcomes) counts[outcome] += 1;
-      },
-      onProgress,
-    );
+    const steps = inSteps(backup.entries, (entry) => entry.body.length);
+    for (let done = 0; done < steps.length;) {
+      const end = Math.min(steps.length, done + STEPS_PER_COMMIT);
+      await db.transaction(async (connection) => {
+        do {
+          for (const outcome of await restoreEntries(connection, steps[done])) counts[outcome] += 1;
+          onProgress(++done / steps.length);
+        } while (done < end && !db.hasWorkWaiting());
+      });
+    }
     return {
       ...counts,
       marks: await db.transaction((connection) => restoreMarks(connection, backup)),

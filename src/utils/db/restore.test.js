@@ -74,12 +74,14 @@ describe('a long restore', () => {
     expect(await saving).toBeLessThan(0.5);
   });
 
-  test('that fails part of the way keeps what it did, and the next one finishes it', async () => {
+  test('that fails part of the way is finished by the next', async () => {
     const journal = await testJournal();
     journal.sqlite.exec(
       "CREATE TRIGGER fail BEFORE INSERT ON entries WHEN new.title = 'Part 22' BEGIN SELECT RAISE(ABORT, 'no'); END",
     );
-    await expect(restore(journal, LONG)).rejects.toMatchObject({ message: 'no' });
+    // Each read makes it commit.
+    const busy = journal.restore(await parseBackup(LONG), () => journal.titles());
+    await expect(busy).rejects.toMatchObject({ message: 'no' });
     journal.sqlite.exec('DROP TRIGGER fail');
     expect(await restore(journal, LONG)).toMatchObject({ added: 10, unchanged: 20, copied: 0 });
     expect(recordsOf(await journal.backupText())).toEqual(recordsOf(LONG));
