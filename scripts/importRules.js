@@ -1,7 +1,7 @@
 // What each folder of src/ may import. Anything that is not listed here is refused.
 import boundaries from 'eslint-plugin-boundaries';
 
-const PURE = ['editor', 'backup', 'search', 'journal', 'scripture', 'theme'];
+const PURE = ['editor', 'backup', 'sync', 'search', 'journal', 'scripture', 'theme'];
 
 /** Plain JavaScript, which runs on phones, in browsers and in Node. Any folder may use these. */
 const PURE_PACKAGES = ['dayjs', 'fastest-levenshtein', 'lodash', 'node-diff3', 'uuid', 'zod'];
@@ -43,11 +43,14 @@ const FOLDERS = {
   redux: { path: 'src/redux', folders: PURE, packages: ['@reduxjs/toolkit'] },
   device: {
     path: 'src/utils/device',
-    folders: ['db', ...PURE],
+    folders: ['db', 'client', ...PURE],
     packages: [
       'react-native',
       'react-native-blob-util',
       'react-native-share',
+      'react-native-keychain',
+      'react-native-notify-kit',
+      '@react-native-community/netinfo',
       '@op-engineering/op-sqlite',
       '@react-native-clipboard/clipboard',
       '@react-native-documents/picker',
@@ -56,8 +59,10 @@ const FOLDERS = {
     ],
   },
   db: { path: 'src/utils/db', folders: PURE },
+  client: { path: 'src/utils/server', folders: PURE },
   editor: { path: 'src/utils/editor', folders: ['search', 'journal', 'scripture'] },
   backup: { path: 'src/utils/backup', folders: ['search', 'journal', 'scripture'] },
+  sync: { path: 'src/utils/sync', folders: ['journal', 'scripture'] },
   search: { path: 'src/utils/search', folders: ['journal', 'scripture'] },
   journal: { path: 'src/utils/journal', folders: ['scripture', 'theme'] },
   scripture: { path: 'src/utils/scripture' },

@@ -5,7 +5,29 @@
  * @property {keyof typeof import('../theme/tokens.js').TEXT_SCALES} textSize
  * @property {string | null} lastBackupAt
  * @property {string | null} storageWarningDismissedAt
+ * @property {typeof INTERESTS[number][]} interests
+ * @property {string | null} reminderTime As HH:MM, or null for no reminder.
+ * @property {string | null} timeZone An IANA name.
  */
+
+export const INTERESTS = /** @type {const} */ ([
+  'prayer',
+  'grace',
+  'family',
+  'leadership',
+  'anxiety',
+  'gospels',
+  'psalms',
+  'wisdom',
+  'hope',
+]);
+/** These follow an account to its other devices. The rest stay on this one. */
+export const ACCOUNT_SETTINGS = /** @type {const} */ ([
+  'translation',
+  'interests',
+  'reminderTime',
+  'timeZone',
+]);
 
 /** @type {Settings} */
 export const DEFAULT_SETTINGS = {
@@ -13,5 +35,8 @@ export const DEFAULT_SETTINGS = {
   theme: 'system',
   textSize: 'medium',
   lastBackupAt: null,
+  interests: [],
+  reminderTime: null,
+  timeZone: null,
   storageWarningDismissedAt: null,
 };
