@@ -139,13 +139,15 @@ test('backup, export and restore go through real files', async () => {
 
 describe.each(['ios', 'android'])('files on %s', (system) => {
   let platform;
-  beforeEach(async () => {
+  beforeEach(() => {
     fs.rmSync(`${CacheDir}/outgoing`, { recursive: true, force: true });
-    open('settings');
-    await screen.findByRole('button', { name: 'Back up' });
     platform = jest.replaceProperty(Platform, 'OS', system);
+    open('settings');
   });
-  afterEach(() => platform.restore());
+  afterEach(() => {
+    screen.unmount();
+    platform.restore();
+  });
 
   test.each([
     ['in Latin-1', Buffer.from(String(SAMPLE), 'latin1'), /other than UTF-8 text/],
@@ -216,6 +218,17 @@ test('a backup is read and written in pieces, and no letter is broken between th
     expect.arrayContaining(bodies),
   );
   expect(Math.max(...calls.map(([, text]) => text.length))).toBeLessThan(written.length * 0.6);
+});
+
+test('a backup is not called unsaved because the journal could not note its date', async () => {
+  const journal = new Sqlite(`${IOS_LIBRARY_PATH}/journal.sqlite`);
+  journal.exec(`CREATE TRIGGER noRoom BEFORE INSERT ON settings
+    BEGIN SELECT raise(ABORT, 'database or disk is full'); END`);
+  open('settings');
+  await press('Back up');
+  await reported(/^Backed up/);
+  journal.exec('DROP TRIGGER noRoom');
+  expect(screen.queryByText(/not saved/)).toBeNull();
 });
 
 test('Home never warns that a phone may clear the journal', async () => {

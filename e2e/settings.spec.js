@@ -67,7 +67,18 @@ test('a download that the browser blocks is not called a backup', async ({ start
     expect(await (await started).failure()).not.toBeNull();
     await expect(page.getByRole('alert')).toHaveText(file);
   }
+  await page.reload();
   await expect(text(page, /^Last backup: .*, if its download was saved$/)).toBeVisible();
+});
+
+test('a double tap on Back up makes one file', async ({ page }) => {
+  const names = [];
+  page.on('download', (file) => names.push(file.suggestedFilename()));
+  await restore(page, SAMPLE_BACKUP);
+  await button(page, 'Back up').dblclick({ delay: 60 });
+  await expect(page.getByRole('alert')).toContainText('.json');
+  await download(page, 'Export as text');
+  expect(names).toEqual([expect.stringMatching(/\.json$/), expect.stringMatching(/\.txt$/)]);
 });
 
 /** Leaves a restore under way, and resolves to the way to let it finish. */
@@ -103,7 +114,8 @@ test('a result follows the user into a note, and waits in Settings', async ({ pa
   await expect(result).toBeInViewport();
   await press(page, 'Back');
   await openTab(page, 'Settings');
-  await expect(page.getByRole('main').getByRole('alert')).toContainText('5 entries added');
+  await button(page, 'Dismiss result').waitFor();
+  await expect(page.getByRole('alert')).toContainText('5 entries added');
 });
 
 test('a restore that runs out of room shows what it kept, and a second finishes it', async ({

@@ -2,10 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import {
   backUp,
+  beginWatching,
   exportText,
   reportDismissed,
   restore,
-  watchingBegan,
   watchingEnded,
 } from '../redux/transferSlice.js';
 import { useAppDispatch, useAppSelector, useServices } from './useStore.js';
@@ -14,6 +14,9 @@ export function useTransfer() {
   const dispatch = useAppDispatch();
   return {
     isBusy: useAppSelector((state) => state.transfer.activity !== null),
+    lastBackupAt: useAppSelector(
+      ({ transfer, settings }) => transfer.backedUpAt ?? settings.lastBackupAt,
+    ),
     confirmsSaving: useServices().files.confirmsSaving,
     backUp: () => dispatch(backUp()),
     restore: () => dispatch(restore()),
@@ -26,7 +29,7 @@ export function useTransferStatus() {
   const dispatch = useAppDispatch();
   useFocusEffect(
     useCallback(() => {
-      dispatch(watchingBegan());
+      dispatch(beginWatching());
       return () => dispatch(watchingEnded());
     }, [dispatch]),
   );

@@ -6,9 +6,8 @@ import { backupReport, exportReport } from '../utils/backup/fileReport.js';
 import { restoreReport } from '../utils/backup/restoreReport.js';
 import { localDate, timestamp } from '../utils/journal/dates.js';
 import { JournalError, describeFailure } from '../utils/journal/failure.js';
-import { damageFound, noticeRaised } from './noticesSlice.js';
+import { damageFound, noticeRaised, noticeWithdrawn } from './noticesSlice.js';
 import { journalChanged } from './outsideChangesSlice.js';
-import { settingsApi } from './settingsSlice.js';
 
 /** @typedef {{message: string, isError?: boolean}} Report */
 
@@ -21,6 +20,8 @@ export const transferSlice = createSlice({
     report: /** @type {Report | null} */ (null),
     /** Whether the screen that shows these is in front. */
     isWatched: false,
+    /** The last backup since the app started. */
+    backedUpAt: /** @type {string | null} */ (null),
   },
   reducers: {
     started(state, /** @type {{payload: string}} */ { payload }) {
@@ -31,6 +32,9 @@ export const transferSlice = createSlice({
     },
     ended(state, /** @type {{payload: Report | null}} */ { payload }) {
       Object.assign(state, { activity: null, report: payload });
+    },
+    backedUp(state, /** @type {{payload: string}} */ { payload }) {
+      state.backedUpAt = payload;
     },
     reportDismissed(state) {
       state.report = null;
@@ -45,8 +49,15 @@ export const transferSlice = createSlice({
     },
   },
 });
-const { started, advanced, ended } = transferSlice.actions;
-export const { reportDismissed, watchingBegan, watchingEnded } = transferSlice.actions;
+const { started, advanced, ended, backedUp, watchingBegan } = transferSlice.actions;
+export const { reportDismissed, watchingEnded } = transferSlice.actions;
+
+/** The screen takes over from a notice of the same report. @type {() => Thunk} */
+export const beginWatching = () => (dispatch, getState) => {
+  dispatch(watchingBegan());
+  const { report } = getState().transfer;
+  if (report) dispatch(noticeWithdrawn(report));
+};
 
 /**
  * @param {{activity: string, failed: string}} wording `failed` goes before the cause of a failure.
@@ -88,12 +99,10 @@ export const backUp = job(
       (append) => journal.writeBackup((text) => append(text).then(checkBackupFits), onProgress),
     );
     if (handover === 'cancelled') return false;
-    dispatch(
-      settingsApi.endpoints.changeSettings.initiate(
-        { lastBackupAt: timestamp() },
-        { track: false },
-      ),
-    );
+    const lastBackupAt = timestamp();
+    // The backup is good even if a full journal cannot note its date, so that is not reported.
+    await journal.saveSettings({ lastBackupAt }).catch(() => {});
+    dispatch(backedUp(lastBackupAt));
     return backupReport({ handover, name, entryCount });
   },
 );

@@ -1,14 +1,12 @@
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { WrappingRow } from '../../components/ControlRows.js';
-import { useSettings } from '../../hooks/useSettings.js';
 import { useTransfer } from '../../hooks/useTransfer.js';
 import { formatDate, localDate } from '../../utils/journal/dates.js';
 import { Section } from './Section.js';
 
 export function BackupSection() {
-  const { lastBackupAt } = useSettings();
-  const { isBusy, confirmsSaving, backUp, restore, exportText } = useTransfer();
+  const { isBusy, lastBackupAt, confirmsSaving, backUp, restore, exportText } = useTransfer();
   const caveat = confirmsSaving ? '' : ', if its download was saved';
   return (
     <Section title="Your journal">
