@@ -1,30 +1,15 @@
 /** @import { Entry, Records } from '../journal/records.js' */
 import chunk from 'lodash/chunk.js';
 import * as z from 'zod/mini';
-import { storedFields } from '../journal/entry.js';
 import { JournalError } from '../journal/failure.js';
-import { MOST_KEPT, TEXT_FIELDS, charactersOver, fittingPart } from '../journal/limits.js';
-import {
-  bookmarkSchema,
-  entrySchema,
-  highlightSchema,
-  positionSchema,
-} from '../journal/schemas.js';
+import { bookmarkSchema, highlightSchema, positionSchema } from '../journal/schemas.js';
+import { fromWritten, toWritten, writtenEntrySchema } from '../journal/writtenEntry.js';
 
 const FORMAT = 'sermon-notes-journal';
 const VERSION = 2;
 const MAX_BACKUP_MB = 150;
 const ENTRIES_PER_TURN = 1000;
 
-// Each field stays within its limit, and what a note has past it is written beside them.
-const overflowSchema = z.object({
-  overflow: z.optional(
-    z.partialRecord(
-      z.enum(TEXT_FIELDS),
-      z.string().check(z.refine((text) => !charactersOver(text, MOST_KEPT))),
-    ),
-  ),
-});
 const fileSchema = z.object({
   entries: z.array(z.unknown()),
   highlights: z.array(highlightSchema),
@@ -82,27 +67,10 @@ function checked(schema, value, within = []) {
 
 /** @type {(written: any, index: number) => Entry} */
 const readEntry = (written, index) => {
-  const entry = checked(entrySchema, written, ['entries', index]);
-  const { overflow } = checked(overflowSchema, written, ['entries', index]);
-  for (const field of TEXT_FIELDS) entry[field] += overflow?.[field] ?? '';
+  const entry = fromWritten(checked(writtenEntrySchema, written, ['entries', index]));
   // Version 1 kept removed links.
   return { ...entry, links: entry.links.filter((_, place) => !written.links[place].deletedAt) };
 };
-
-/** @param {Entry} entry */
-function writeEntry({ id, createdAt, updatedAt, deletedAt, copyOf, links, ...fields }) {
-  const written = storedFields(fields);
-  /** @type {Record<string, string> | undefined} */
-  let overflow;
-  for (const field of TEXT_FIELDS) {
-    const whole = written[field];
-    written[field] = fittingPart(field, whole);
-    if (written[field] !== whole)
-      overflow = { ...overflow, [field]: whole.slice(written[field].length) };
-  }
-  const stamps = { id, createdAt, updatedAt, deletedAt };
-  return JSON.stringify({ ...stamps, copyOf: copyOf ?? undefined, ...written, links, overflow });
-}
 
 /**
  * Checks a whole file before anything is written.
@@ -145,7 +113,7 @@ export function createBackupWriter(exportedAt) {
     entries: (entries) =>
       entries
         .map((entry) => {
-          const line = separator + writeEntry(entry);
+          const line = separator + JSON.stringify(toWritten(entry));
           separator = ',\n';
           return line;
         })

@@ -26,6 +26,8 @@ export function createDatabase(driver, { onDamage } = {}) {
   let queue = Promise.resolve();
   let waitingCount = 0;
   let isDamaged = false;
+  /** @type {Set<() => void>} */
+  const writeListeners = new Set();
 
   /** @type {Driver['run']} */
   const run = (statements) =>
@@ -56,7 +58,9 @@ export function createDatabase(driver, { onDamage } = {}) {
     enqueue(async () => {
       if (isDamaged) throw new JournalError(DAMAGED, 'damaged');
       try {
-        return await work();
+        const result = await work();
+        writeListeners.forEach((listener) => listener());
+        return result;
       } catch (error) {
         // On a full disk SQLite has already rolled back, and then refuses to do it again.
         await direct.query('ROLLBACK').catch(() => {});
@@ -65,6 +69,13 @@ export function createDatabase(driver, { onDamage } = {}) {
     });
 
   return {
+    /** Calls back after each commit, until the returned function is called. @param {() => void} listener */
+    onWrite(listener) {
+      writeListeners.add(listener);
+      return () => {
+        writeListeners.delete(listener);
+      };
+    },
     /** For a long transaction that can end early. */
     hasWorkWaiting: () => waitingCount > 0,
     /** For reading. @type {Connection['query']} */

@@ -6,8 +6,12 @@ import { entryLists } from './entryLists.js';
 import { markStore } from './marks.js';
 import { checkWhole, prepareJournal } from './prepareJournal.js';
 import { journalPurge } from './purge.js';
+import { readingLog } from './readingLog.js';
 import { journalRestore } from './restore.js';
 import { settingsStore } from './settings.js';
+import { syncInbox } from './sync/inbox.js';
+import { syncOutbox } from './sync/outbox.js';
+import { ownership } from './sync/ownership.js';
 import { versionStore } from './versions.js';
 
 /** @typedef {Awaited<ReturnType<typeof openJournal>>} Journal */
@@ -35,5 +39,10 @@ export async function openJournal(driver, options = {}) {
     ...journalExports(db),
     ...journalRestore(db),
     ...journalPurge(db),
+    ...readingLog(db),
+    ...ownership(db),
+    ...syncOutbox(db),
+    ...syncInbox(db),
+    onWrite: db.onWrite,
   };
 }

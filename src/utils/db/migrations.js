@@ -30,6 +30,38 @@ async function keyLabels(connection) {
 }
 
 /**
+ * Triggers that note every write to a table while the journal has an owner, so that none is forgotten.
+ * @param {string} table
+ * @param {string} kind
+ * @param {string} id
+ * @param {{columns?: string, base?: string, when?: string}} [options]
+ */
+const tracking = (table, kind, id, { columns = '', base = "'null'", when = 'TRUE' } = {}) =>
+  [
+    ['Added', 'INSERT', "'null'"],
+    ['Changed', `UPDATE ${columns}`, base],
+  ].map(
+    ([name, event, before]) => `CREATE TRIGGER ${kind}${name} AFTER ${event} ON ${table}
+    WHEN EXISTS (SELECT 1 FROM owner) AND ${when} BEGIN
+      INSERT INTO changes (kind, id, isEdited) SELECT '${kind}', ${id}, 0
+        WHERE NOT EXISTS (SELECT 1 FROM changes WHERE kind = '${kind}' AND id = ${id});
+      UPDATE changes SET isEdited = 1, refusal = NULL, base = coalesce(base, ${before})
+        WHERE kind = '${kind}' AND id = ${id} AND (NOT isEdited OR refusal IS NOT NULL);
+    END`,
+  );
+
+// An entry's row is written before its links, so these are still the old ones.
+const OLD_ENTRY = `json_object(
+  'id', old.id, 'createdAt', old.createdAt, 'updatedAt', old.updatedAt, 'deletedAt', old.deletedAt,
+  'copyOf', old.copyOf, 'type', old.type, 'title', old.title, 'sermonDate', old.sermonDate,
+  'speaker', old.speaker, 'church', old.church, 'tags', json(old.tags),
+  'prayerStatus', old.prayerStatus, 'answeredAt', old.answeredAt, 'body', old.body,
+  'links', (SELECT json_group_array(json_object(
+    'translation', translation, 'first', first, 'last', last, 'source', source
+  )) FROM links WHERE entryKey = old.key)
+)`;
+
+/**
  * The steps at index n take a journal from version n to n + 1. Released ones never change.
  * @type {(string | ((connection: Connection) => Promise<void>))[][]}
  */
@@ -124,5 +156,33 @@ export const MIGRATIONS = [
       id TEXT PRIMARY KEY, deletedAt TEXT NOT NULL,
       startedAt INTEGER NOT NULL, seenAt INTEGER NOT NULL, longestGap INTEGER NOT NULL
     ) STRICT, WITHOUT ROWID`,
+  ],
+  [
+    'CREATE TABLE readingLog (date TEXT PRIMARY KEY, chapters TEXT NOT NULL) STRICT',
+    `CREATE TABLE owner (
+      slot INTEGER PRIMARY KEY CHECK (slot = 1),
+      server TEXT NOT NULL, email TEXT NOT NULL, accountId TEXT NOT NULL,
+      writer TEXT NOT NULL, counter INTEGER NOT NULL,
+      reader TEXT NOT NULL, cursor INTEGER, seen INTEGER NOT NULL
+    ) STRICT`,
+    `CREATE TABLE synced (
+      kind TEXT NOT NULL, id TEXT NOT NULL, revision INTEGER NOT NULL, versions TEXT NOT NULL, extra TEXT,
+      PRIMARY KEY (kind, id)
+    ) STRICT, WITHOUT ROWID`,
+    `CREATE TABLE changes (
+      kind TEXT NOT NULL, id TEXT NOT NULL, isEdited INTEGER NOT NULL, refusal TEXT, base TEXT, sent TEXT,
+      UNIQUE (kind, id)
+    ) STRICT`,
+    ...tracking('entries', 'entry', 'new.id', {
+      columns: 'OF updatedAt, deletedAt',
+      base: OLD_ENTRY,
+    }),
+    ...tracking('highlights', 'highlight', 'CAST(new.kjvVerse AS TEXT)'),
+    ...tracking('bookmarks', 'bookmark', 'new.id'),
+    ...tracking('readingPosition', 'position', "'place'"),
+    ...tracking('readingLog', 'reading', 'new.date'),
+    ...tracking('settings', 'setting', 'new.name', {
+      when: "new.name IN ('translation', 'interests', 'reminderTime', 'timeZone')",
+    }),
   ],
 ];

@@ -6,8 +6,20 @@ import { LIST } from './tables.js';
 
 const PAGES_PER_STEP = 64;
 const MARK_TABLES = ['highlights', 'bookmarks'];
-const DELETED = ['entries', ...MARK_TABLES]
-  .map((name) => `SELECT '${name}' AS kind, id, deletedAt FROM ${name} WHERE deletedAt IS NOT NULL`)
+// With an account, a deletion that the server has not yet acknowledged waits for that too.
+const DELETED = [
+  ['entries', 'entry', 'id'],
+  ['highlights', 'highlight', 'CAST(kjvVerse AS TEXT)'],
+  ['bookmarks', 'bookmark', 'id'],
+]
+  .map(
+    ([
+      table,
+      kind,
+      id,
+    ]) => `SELECT '${kind}' AS kind, id, deletedAt, ('${kind}', ${id}) IN (SELECT kind, id FROM changes) AS isUnsent
+    FROM ${table} WHERE deletedAt IS NOT NULL`,
+  )
   .join(' UNION ALL ');
 
 /**
@@ -39,7 +51,7 @@ export const journalPurge = (db) => ({
       );
       const [runOut, waiting] = partition(
         rows.map((row) => ({ ...row, ...countdownAt(row, now) })),
-        hasRunOut,
+        (row) => hasRunOut(row) && !row.isUnsent,
       );
       const ids = runOut.map((row) => row.id);
       await connection.batch([
@@ -60,7 +72,7 @@ export const journalPurge = (db) => ({
       ]);
       return runOut;
     });
-    if (expired.some((row) => row.kind === 'entries')) await compactSearchIndex(db);
+    if (expired.some((row) => row.kind === 'entry')) await compactSearchIndex(db);
     return expired.length;
   },
 });

@@ -1,0 +1,92 @@
+// Whose journal this is. While it has no owner, nothing is tracked.
+/** @import { Database, Statement } from '../database.js' */
+import { v4 as uuid } from 'uuid';
+import { JournalError } from '../../journal/failure.js';
+import { ACCOUNT_SETTINGS } from '../../journal/settings.js';
+import { LIST } from '../tables.js';
+import { UNITS } from './units.js';
+
+/** @typedef {{server: string, email: string, accountId: string}} Owner */
+
+/** @type {(tables: string[]) => Statement[]} */
+const emptying = (tables) => tables.map((name) => [`DELETE FROM ${name} WHERE TRUE`]);
+const TRACKING = ['owner', 'changes', 'synced'];
+
+/**
+ * For a server that has lost what it once told this device: fetch everything, and offer everything.
+ * @returns {Statement[]}
+ */
+export const startAgain = () => [
+  ['UPDATE owner SET reader = ?, cursor = NULL, seen = 0', [uuid()]],
+  ['UPDATE synced SET revision = 0'],
+  ['INSERT OR IGNORE INTO changes (kind, id, isEdited) SELECT kind, id, 0 FROM synced'],
+];
+
+/** @param {Database} db */
+export const ownership = (db) => ({
+  /** @returns {Promise<Owner | null>} */
+  readOwner: async () => (await db.query('SELECT server, email, accountId FROM owner'))[0] ?? null,
+
+  /**
+   * The address is the owner, since a server that was emptied gives the same person a new account.
+   * @param {Owner} owner
+   * @returns {Promise<{entryCount: number}>} What a guest's journal brings to the account.
+   */
+  adopt: ({ server, email, accountId }) =>
+    db.transaction(async (connection) => {
+      const [stored] = await connection.query('SELECT * FROM owner');
+      if (stored && (stored.server !== server || stored.email !== email))
+        throw new JournalError(`The journal on this device belongs to ${stored.email}.`);
+      if (stored) {
+        if (stored.accountId !== accountId)
+          await connection.batch([
+            ['UPDATE owner SET accountId = ?', [accountId]],
+            ...startAgain(),
+          ]);
+        return { entryCount: 0 };
+      }
+      await connection.batch([
+        [
+          'INSERT INTO owner VALUES (1, ?, ?, ?, ?, 0, ?, NULL, 0)',
+          [server, email, accountId, uuid().slice(-12), uuid()],
+        ],
+        ...Object.entries(UNITS).map(
+          ([kind, { allIds }]) =>
+            /** @type {Statement} */ ([
+              `INSERT INTO changes (kind, id, isEdited, base) SELECT ?, CAST(id AS TEXT), 1, 'null' FROM (${allIds})`,
+              [kind],
+            ]),
+        ),
+      ]);
+      return (
+        await connection.query('SELECT count(*) AS entryCount FROM entries WHERE deletedAt IS NULL')
+      )[0];
+    }),
+
+  /** Keeps the journal, as a guest's. */
+  disown: () => db.batch(emptying(TRACKING)),
+
+  /** Leaves only what is the device's own, such as its theme. */
+  erase: () =>
+    db.batch([
+      ...emptying([
+        ...TRACKING,
+        'entries',
+        'highlights',
+        'bookmarks',
+        'readingPosition',
+        'readingLog',
+        'countdowns',
+      ]),
+      ["INSERT INTO search (search) VALUES ('delete-all')"],
+      [
+        `DELETE FROM settings WHERE name IN ${LIST}`,
+        [JSON.stringify([...ACCOUNT_SETTINGS, 'lastBackupAt'])],
+      ],
+    ]),
+
+  async isEmpty() {
+    const any = ['entries', 'highlights', 'bookmarks'].map((name) => `SELECT 1 FROM ${name}`);
+    return (await db.query(`${any.join(' UNION ALL ')} LIMIT 1`)).length === 0;
+  },
+});

@@ -1,0 +1,63 @@
+// What the device remembers of each record: `synced` for all of them, and `changes` for the unsent.
+/** @import { Standing } from '../../sync/reconcile.js' */
+/** @import { Connection, Statement } from '../database.js' */
+import { hasChanges } from '../../sync/reconcile.js';
+
+/**
+ * @typedef {Standing & {kind: string, id: string, revision: number, extra?: object, isWaiting: boolean, refusal?: string}} Tracked
+ *   `extra` holds the fields that only a newer version knows, and `isWaiting` whether it is to be sent.
+ */
+
+/** The revision of a record that only a newer version can read, and that must not be written over. */
+export const UNREADABLE = -1;
+
+/** @param {string | null} json */
+const parsed = (json) => (json && JSON.parse(json)) ?? undefined;
+
+/** @type {(connection: Connection, records: {kind: string, id: string}[]) => Promise<Tracked[]>} */
+export const readStandings = async (connection, records) => {
+  const rows = await connection.query(
+    `SELECT wanted.kind, wanted.id, revision, versions, extra, base, sent, isEdited, refusal
+    FROM (SELECT key AS place, value ->> 0 AS kind, value ->> 1 AS id FROM json_each(?)) AS wanted
+    LEFT JOIN synced ON (synced.kind, synced.id) = (wanted.kind, wanted.id)
+    LEFT JOIN changes ON (changes.kind, changes.id) = (wanted.kind, wanted.id) ORDER BY place`,
+    [JSON.stringify(records.map(({ kind, id }) => [kind, id]))],
+  );
+  return rows.map((row) => ({
+    kind: row.kind,
+    id: row.id,
+    revision: row.revision ?? 0,
+    versions: parsed(row.versions) ?? {},
+    extra: parsed(row.extra),
+    base: parsed(row.base),
+    sent: parsed(row.sent),
+    isEdited: row.isEdited === 1,
+    isWaiting: row.isEdited !== null,
+    refusal: row.refusal ?? undefined,
+  }));
+};
+
+/** @param {unknown} value */
+const json = (value) => (value === undefined ? null : JSON.stringify(value));
+
+/** @type {(tracked: Tracked) => Statement} */
+export const putChange = (tracked) => {
+  const { kind, id, base, sent, isEdited, isWaiting, refusal = null } = tracked;
+  if (!isWaiting) return ['DELETE FROM changes WHERE kind = ? AND id = ?', [kind, id]];
+  // SQL's NULL leaves the base for the first edit's trigger to fill. JSON's says that there is none.
+  const baseJson = hasChanges(tracked) ? JSON.stringify(base ?? null) : null;
+  return [
+    `INSERT INTO changes VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT DO UPDATE SET
+      isEdited = excluded.isEdited, refusal = excluded.refusal, base = excluded.base, sent = excluded.sent`,
+    [kind, id, Number(isEdited), refusal, baseJson, json(sent)],
+  ];
+};
+
+/** @type {(tracked: Tracked) => Statement[]} */
+export const putStanding = (tracked) => [
+  [
+    'INSERT OR REPLACE INTO synced VALUES (?, ?, ?, ?, ?)',
+    [tracked.kind, tracked.id, tracked.revision, json(tracked.versions), json(tracked.extra)],
+  ],
+  putChange(tracked),
+];

@@ -1,0 +1,128 @@
+// What `POST /sync` takes and gives, and what makes each kind of record valid.
+import * as z from 'zod/mini';
+import { bookmarkSchema, highlightSchema, positionSchema } from '../journal/schemas.js';
+import { INTERESTS } from '../journal/settings.js';
+import { writtenEntrySchema } from '../journal/writtenEntry.js';
+import { TRANSLATIONS, convertVerse, isNumbered } from '../scripture/numbering.js';
+
+/**
+ * @typedef {z.infer<typeof recordSchema>} SyncRecord With no `fields`, it is a bare tombstone.
+ * @typedef {{reader: string, seen: number, cursor: number, records: (SyncRecord & {base: number})[]}} SyncRequest
+ * @typedef {z.infer<typeof responseSchema>} SyncResponse
+ * @typedef {keyof typeof KINDS} Kind
+ */
+
+/** A page is small enough for a phone to take in between two saves. One record may be larger. */
+export const PAGE = { records: 250, size: 300000 };
+export const POSITION_ID = 'place';
+const MOST_WRITERS = 1000;
+
+const name = z.string().check(z.regex(/^[\w-]{1,64}$/));
+const count = z.int().check(z.minimum(0));
+
+const recordSchema = z.object({
+  kind: name,
+  id: name,
+  versions: z
+    .record(name, count)
+    .check(z.refine((each) => Object.keys(each).length <= MOST_WRITERS)),
+  fields: z.nullable(z.record(z.string(), z.unknown())),
+});
+export const pushedSchema = z.extend(recordSchema, { base: count });
+
+export const requestSchema = z.object({
+  reader: name,
+  seen: count,
+  cursor: count,
+  // Checked one by one, so that a bad one is refused alone.
+  records: z
+    .array(z.unknown())
+    .check(z.maxLength(PAGE.records, `A request can hold up to ${PAGE.records} records.`)),
+});
+
+export const responseSchema = z.union([
+  z.object({ isRewound: z.literal(true) }),
+  z.object({
+    results: z.array(
+      z.union([
+        z.object({ status: z.literal('stored'), revision: count }),
+        z.object({ status: z.literal('stale') }),
+        z.object({ status: z.literal('refused'), code: z.string(), message: z.string() }),
+      ]),
+    ),
+    records: z.array(z.extend(recordSchema, { revision: count })),
+    cursor: count,
+    head: count,
+    remaining: count,
+  }),
+]);
+
+/** @param {string} json */
+function isInterests(json) {
+  try {
+    return z.array(z.enum(INTERESTS)).safeParse(JSON.parse(json)).success;
+  } catch {
+    return false;
+  }
+}
+
+/** Each as the `settings` table holds it. @type {Record<string, z.ZodMiniType>} */
+const SETTING_VALUES = {
+  translation: z.enum(TRANSLATIONS),
+  interests: z.string().check(z.maxLength(1000), z.refine(isInterests)),
+  reminderTime: z.nullable(z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/))),
+  timeZone: z.nullable(z.string().check(z.regex(/^[\w+:/-]{1,64}$/))),
+};
+
+/** The fields of each kind, and the id that they belong under. */
+const KINDS = {
+  entry: { schema: writtenEntrySchema, idOf: (/** @type {any} */ entry) => entry.id },
+  highlight: {
+    schema: highlightSchema,
+    idOf: (/** @type {any} */ { verse, translation }) =>
+      String(convertVerse(verse, translation, 'KJV')),
+  },
+  bookmark: { schema: bookmarkSchema, idOf: (/** @type {any} */ bookmark) => bookmark.id },
+  position: { schema: positionSchema, idOf: () => POSITION_ID },
+  reading: {
+    schema: z.object({
+      date: z.iso.date(),
+      chapters: z
+        .array(z.int().check(z.refine((verse) => isNumbered('KJV', verse))))
+        .check(z.maxLength(1189)),
+    }),
+    idOf: (/** @type {any} */ day) => day.date,
+  },
+  setting: {
+    schema: z
+      .object({ name, value: z.nullable(z.string()) })
+      .check(
+        z.refine(
+          (setting) =>
+            !Object.hasOwn(SETTING_VALUES, setting.name) ||
+            SETTING_VALUES[setting.name].safeParse(setting.value).success,
+        ),
+      ),
+    idOf: (/** @type {any} */ setting) => setting.name,
+  },
+};
+
+/** @type {(kind: string) => kind is Kind} */
+export const isKnownKind = (kind) => Object.hasOwn(KINDS, kind);
+
+/**
+ * A record's checked fields, and apart from them any that this version does not know.
+ * @param {{kind: Kind, id: string, fields: Record<string, unknown>}} record
+ * @returns {{fields: any, extra: Record<string, unknown>} | {problem: string}}
+ */
+export function readFields({ kind, id, fields }) {
+  const { schema, idOf } = KINDS[kind];
+  const result = schema.safeParse(fields, { error: () => 'The value is missing or not valid.' });
+  if (!result.success) {
+    const { path, message } = result.error.issues[0];
+    return { problem: `${[kind, ...path].join(' ')}: ${message}` };
+  }
+  if (idOf(result.data) !== id) return { problem: `This ${kind} does not belong under its id.` };
+  const extra = Object.entries(fields).filter(([key]) => !Object.hasOwn(schema.shape, key));
+  return { fields: result.data, extra: Object.fromEntries(extra) };
+}

@@ -1,0 +1,61 @@
+// What a device does with a record from the server. A record's `versions` name the last change of
+// each device that it includes, so that no clock or server's memory is needed to tell which is newer.
+/** @import { SyncRecord } from './protocol.js' */
+
+/**
+ * @typedef {SyncRecord['versions']} Versions
+ * @typedef {object} Standing What a device remembers of one record.
+ * @property {Versions} versions Of what it last had from the server, or gave it.
+ * @property {any} [base] Its fields at those versions, while it has changes.
+ * @property {SyncRecord} [sent] Sent and not yet answered. It is sent again as it is.
+ * @property {boolean} isEdited Since it was sent, or else since `versions`.
+ */
+
+/** @type {(newer: Versions, older: Versions) => boolean} */
+const includes = (newer, older) =>
+  Object.entries(older).every(([writer, count]) => newer[writer] >= count);
+
+/** @type {(one: Versions, other: Versions) => Versions} */
+const joined = (one, other) => {
+  const all = { ...one };
+  for (const [writer, count] of Object.entries(other))
+    all[writer] = Math.max(count, all[writer] ?? 0);
+  return all;
+};
+
+/** @type {(standing: Standing, sent: SyncRecord) => Standing} */
+export const acknowledged = ({ isEdited }, sent) => ({
+  versions: sent.versions,
+  base: sent.fields,
+  isEdited,
+});
+
+/** @param {Standing} standing */
+export const hasChanges = ({ versions, sent, isEdited }) =>
+  isEdited || (sent !== undefined && !includes(versions, sent.versions));
+
+/**
+ * - `keep`: the device has all of it, and `resend`: it has more, which the server has lost.
+ * - `take`: it replaces the device's.
+ * - `merge`: each has changes that the other lacks, made from `standing.base` if that is known.
+ * - `rejoin`: the same, on two lines that parted when the server was put back.
+ * @param {Standing} before
+ * @param {Versions} theirs
+ * @param {string} writer This device.
+ * @returns {{action: 'keep' | 'resend' | 'take' | 'merge' | 'rejoin', standing: Standing}}
+ */
+export function reconcile(before, theirs, writer) {
+  const { sent } = before;
+  const hasLanded =
+    sent && theirs[writer] === sent.versions[writer] && includes(theirs, sent.versions);
+  const standing = hasLanded ? acknowledged(before, sent) : before;
+  const { versions, base } = standing;
+
+  if (includes(versions, theirs))
+    return { action: includes(theirs, versions) ? 'keep' : 'resend', standing };
+  if (!includes(theirs, versions))
+    return { action: 'rejoin', standing: { versions: joined(versions, theirs), isEdited: true } };
+  return hasChanges(standing)
+    ? { action: 'merge', standing: { versions: theirs, base, isEdited: true } }
+    : { action: 'take', standing: { versions: theirs, isEdited: false } };
+}

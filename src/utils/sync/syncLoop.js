@@ -1,0 +1,164 @@
+/** @import { Send, SyncedJournal } from './syncOnce.js' */
+import isEqual from 'lodash/isEqual.js';
+import throttle from 'lodash/throttle.js';
+import { describeFailure } from '../journal/failure.js';
+import { ServerError } from './serverError.js';
+import { syncOnce } from './syncOnce.js';
+
+/**
+ * @typedef {object} SyncStatus
+ * @property {'synced' | 'waiting' | 'syncing' | 'offline' | 'signedOut' | 'failed'} state
+ * @property {number} unsentCount
+ * @property {number} [progress] Only during a long sync.
+ * @property {string} [message]
+ */
+
+const AFTER_SAVE_MS = 500;
+const IN_USE = { forMs: 5 * 60000, pollMs: 3000, longestBackoffMs: 30000 };
+const IDLE = { pollMs: 30000, longestBackoffMs: 5 * 60000 };
+const FIRST_BACKOFF_MS = 2000;
+const REFRESH_MS = 2000;
+
+/**
+ * Keeps a journal in step with its server: one request at a time, and never in a screen's way.
+ * @param {object} options
+ * @param {SyncedJournal & Pick<import('../db/journal.js').Journal, 'onWrite' | 'countUnsent' | 'retryRefused'>} options.journal
+ * @param {Send} options.send
+ * @param {(status: SyncStatus) => void} options.onStatus
+ * @param {() => void} options.onChanged Something from the server has been stored.
+ */
+export function createSyncLoop({ journal, send, onStatus, onChanged }) {
+  /** @type {SyncStatus} */
+  let status = { state: 'waiting', unsentCount: 0 };
+  let [isStopped, isInFront, isInUse, failureCount] = [false, true, false, 0];
+  /** @type {Promise<boolean> | undefined} */
+  let flight;
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let timer;
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let idleTimer;
+  const refresh = throttle(onChanged, REFRESH_MS);
+
+  /** @param {SyncStatus} next */
+  const report = (next) => {
+    if (!isStopped && !isEqual(next, status)) onStatus((status = next));
+  };
+  /** @param {number} ms */
+  const runIn = (ms) => {
+    clearTimeout(timer);
+    if (!isStopped) timer = setTimeout(run, ms);
+  };
+  const pace = () => (isInUse ? IN_USE : IDLE);
+
+  /** Pages until there is nothing more to send or fetch. */
+  async function catchUp() {
+    for (let done = 0; !isStopped;) {
+      const { movedCount, isChanged, remaining } = await syncOnce(journal, send);
+      if (isChanged) refresh();
+      const { count, sendable } = await journal.countUnsent();
+      if (movedCount === 0 || remaining + sendable === 0) return;
+      done += movedCount;
+      // A note that is being typed is always one behind, which is no long sync.
+      const isLong = status.progress !== undefined || remaining + sendable > 10;
+      if (!isLong && done > 10) return;
+      const progress = isLong ? done / (done + remaining + sendable) : undefined;
+      report({ state: 'syncing', unsentCount: count, ...(isLong && { progress }) });
+    }
+  }
+
+  async function reportSettled() {
+    const { count: unsentCount, sendable, refusal } = await journal.countUnsent();
+    if (refusal) report({ state: 'failed', unsentCount, message: refusal });
+    else report({ state: unsentCount > 0 ? 'waiting' : 'synced', unsentCount });
+    return sendable > 0;
+  }
+
+  /** @param {unknown} error */
+  async function backOff(error) {
+    const { kind, retryAfterMs = 0 } = error instanceof ServerError ? error : { kind: undefined };
+    const { count } = await journal.countUnsent().catch(() => ({ count: status.unsentCount }));
+    const state = kind === 'offline' || kind === 'signedOut' ? kind : 'failed';
+    report({ state, unsentCount: count, message: describeFailure(error).message });
+    const longest = Math.min(FIRST_BACKOFF_MS * 2 ** failureCount++, pace().longestBackoffMs);
+    // Spread out, so that a server's return is not met by every device at once.
+    if (kind !== 'signedOut' && isInFront)
+      runIn(Math.max(retryAfterMs, longest * (0.5 + Math.random() / 2)));
+  }
+
+  async function attempt() {
+    try {
+      await catchUp();
+      failureCount = 0;
+      if (await reportSettled()) runIn(AFTER_SAVE_MS);
+      else if (isInFront) runIn(pace().pollMs);
+      return status.state === 'synced';
+    } catch (error) {
+      await backOff(error);
+      return false;
+    } finally {
+      refresh.flush();
+    }
+  }
+
+  /** Resolves to whether nothing is left unsent. @returns {Promise<boolean>} */
+  async function run() {
+    while (flight) await flight;
+    if (isStopped || status.state === 'signedOut') return false;
+    clearTimeout(timer);
+    flight = attempt().finally(() => (flight = undefined));
+    return flight;
+  }
+
+  // A flight counts for itself when it ends.
+  const stopListening = journal.onWrite(async () => {
+    const { count, sendable } = await journal
+      .countUnsent()
+      .catch(() => ({ count: 0, sendable: 0 }));
+    if (sendable === 0) return;
+    const wasQuiet = status.state === 'synced';
+    report({ ...status, state: wasQuiet ? 'waiting' : status.state, unsentCount: count });
+    if (wasQuiet || (failureCount === 0 && !flight && status.state === 'failed'))
+      runIn(AFTER_SAVE_MS);
+  });
+
+  async function syncNow() {
+    if (isStopped || status.state === 'signedOut') return false;
+    report({
+      state: 'syncing',
+      unsentCount: status.unsentCount,
+      ...(status.progress !== undefined && { progress: status.progress }),
+    });
+    await journal.retryRefused().catch(() => {});
+    return run();
+  }
+
+  function noteActivity() {
+    if (isStopped) return;
+    if (!isInUse && status.state === 'synced') runIn(0);
+    isInUse = true;
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(() => (isInUse = false), IN_USE.forMs);
+  }
+
+  noteActivity();
+  syncNow();
+  return {
+    syncNow,
+    noteActivity,
+    /** Leaving sends what is waiting while the app may still run. @param {boolean} next */
+    setInFront(next) {
+      isInFront = next;
+      if (next) noteActivity();
+      if (next || status.state === 'waiting') run();
+      else clearTimeout(timer);
+    },
+    /** Resolves once nothing more will be written. */
+    async stop() {
+      isStopped = true;
+      stopListening();
+      [timer, idleTimer].forEach(clearTimeout);
+      await flight;
+      refresh.cancel();
+    },
+  };
+}
