@@ -61,7 +61,7 @@ function plan(before, { revision, versions, fields }, writer) {
     };
 
   const { action, standing } = reconcile(before, versions, writer);
-  const tracked = { kind, id, revision, extra: before.extra, ...standing };
+  const tracked = { ...standing, kind, id, revision, extra: before.extra };
   if (action === 'keep' || action === 'resend')
     return { tracked: { ...tracked, isWaiting: action === 'resend' || hasChanges(standing) } };
   return {
