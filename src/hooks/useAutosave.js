@@ -1,4 +1,4 @@
-/** @import { Content, Draft, Saved } from '../utils/journal/records.js' */
+/** @import { Content, Draft } from '../utils/journal/records.js' */
 /** @import { OpenedDraft } from '../utils/editor/noteSaver.js' */
 /** @import { QueueStatus } from '../utils/editor/saveQueue.js' */
 import { useFocusEffect } from '@react-navigation/native';
@@ -32,7 +32,7 @@ export function useAutosave(form, opened, scanner, setFields) {
   );
   const [isStored, setIsStored] = useState(origin !== 'new');
   /** The last save that the lists have not seen. */
-  const unlisted = useRef(/** @type {Saved | undefined} */ (undefined));
+  const unlisted = useRef(/** @type {{isDiscarded?: boolean} | undefined} */ (undefined));
 
   const [saver] = useState(() =>
     createNoteSaver({
@@ -42,7 +42,7 @@ export function useAutosave(form, opened, scanner, setFields) {
         const saved = await dispatch(
           entriesApi.endpoints.saveDraft.initiate(edit, { track: false }),
         ).unwrap();
-        unlisted.current = saved;
+        unlisted.current = { isDiscarded: edit.isEmptied && Boolean(saved.draft?.deletedAt) };
         setIsStored(saved.draft?.deletedAt === null);
         if (saved.copyId)
           notify({
@@ -78,7 +78,7 @@ export function useAutosave(form, opened, scanner, setFields) {
       () => async () => {
         await saver.flush();
         if (unlisted.current) dispatch(entriesChanged());
-        if (unlisted.current?.draft?.deletedAt)
+        if (unlisted.current?.isDiscarded)
           notify({
             message: 'That note was left empty, so its last words are in Recently deleted.',
           });

@@ -28,6 +28,8 @@ test('the setting is not stored if the place cannot follow it', async () => {
   journal.sqlite.exec(
     "CREATE TRIGGER refuse BEFORE UPDATE ON readingPosition BEGIN SELECT RAISE(ABORT, 'refused'); END",
   );
-  await expect(journal.saveSettings({ translation: 'KJV' })).rejects.toThrow();
+  await expect(journal.saveSettings({ translation: 'KJV' })).rejects.toMatchObject({
+    message: 'refused',
+  });
   expect((await journal.readSettings()).translation).toBe('WEB');
 });

@@ -29,8 +29,10 @@ async function openRememberingDamage(driver) {
  */
 export async function startUp(onStep) {
   const drivers = await openStorage(onStep);
-  const journal = await openRememberingDamage(drivers.journal);
-  const parking = await openParking();
+  const [journal, parking] = await Promise.all([
+    openRememberingDamage(drivers.journal),
+    openParking(),
+  ]);
   await storeParked(journal, parking);
   return {
     services: {

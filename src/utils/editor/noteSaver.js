@@ -33,6 +33,8 @@ export function createNoteSaver({ opened, scanner, write, parking, onStatus, onM
   let values = opened.draft;
   let { base, inFlight, versions = [], splitOff = [] } = opened;
   let needsFirstVersion = opened.origin === 'stored' && hasWords(values);
+  /** The values that were last in step with `base`. While they stand, nothing has been typed. */
+  let settled = opened.origin === 'stored' ? values : undefined;
   let timesParked = 0;
   const watchRemovals = createRemovalWatch();
 
@@ -75,8 +77,10 @@ export function createNoteSaver({ opened, scanner, write, parking, onStatus, onM
 
   /** @param {Draft} draft */
   async function writeDraft(draft) {
-    const [edit, parkedBefore] = [editOf(draft), timesParked];
-    inFlight = draft;
+    const [written, parkedBefore] = [values, timesParked];
+    // Links that were only read afresh are no edit, and must not bring a deleted note back.
+    const edit = base && values === settled ? { ...editOf(base), isEmptied: false } : editOf(draft);
+    inFlight = edit.draft;
     const saved = await write(edit).catch((error) => {
       inFlight = edit.inFlight;
       throw error;
@@ -84,7 +88,9 @@ export function createNoteSaver({ opened, scanner, write, parking, onStatus, onM
     inFlight = undefined;
     versions = versions.slice(edit.versions?.length);
     splitOff = splitOff.slice(edit.splitOff?.length);
-    base = saved.draft ? takeIn(draft, saved.draft) : draft;
+    const isInStep = values === written;
+    base = saved.draft ? takeIn(edit.draft, saved.draft) : draft;
+    if (isInStep && base === saved.draft) settled = values;
     // What was parked during this write is newer than it, and stays.
     if (timesParked === parkedBefore) parking.unpark(id);
   }

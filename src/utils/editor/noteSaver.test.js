@@ -132,6 +132,18 @@ describe('a change under the editor', () => {
     });
   });
 
+  test('appears when nothing is typed, and a deletion then stands', async () => {
+    const editor = await openStored({ body: 'one' });
+    await journal.write({ ...editor.form, body: 'one Rom 16:25' }, 'KJV');
+    for (const isDeleted of [false, true]) {
+      await journal.setDeleted({ id: editor.id, isDeleted });
+      editor.saver.resave();
+      await wait(2000);
+      expect(editor.form.body).toBe('one Rom 16:25');
+    }
+    expect(await editor.stored()).toBeNull();
+  });
+
   test('drops no key that is pressed during the write', async () => {
     const editor = await openStored({ body: 'one two' });
     await journal.write({ ...editor.form, body: 'zero one two' });
