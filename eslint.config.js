@@ -21,7 +21,16 @@ export default [
     languageOptions: { globals: globals.browser },
   },
   {
-    files: ['bin/**', 'scripts/**', 'e2e/**', 'bench/**', 'test/**', '**/*.test.js', '*.config.*'],
+    files: [
+      'bin/**',
+      'server/**',
+      'scripts/**',
+      'e2e/**',
+      'bench/**',
+      'test/**',
+      '**/*.test.js',
+      '*.config.*',
+    ],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },

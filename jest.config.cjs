@@ -2,6 +2,8 @@ const ESM_PACKAGES =
   '(jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|lucide-react-native|uuid|immer|react-redux|@reduxjs|standard-navigation|node-diff3';
 // Tests of the whole app, and of the folders that use React, run as a phone. All others are logic.
 const PHONE_FOLDERS = 'navigation|screens|components|hooks';
+// These run with `node --test`; see scripts/nodeTests.js.
+const NODE_TESTS = ['<rootDir>/server/', '\\.node\\.test\\.js$'];
 
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/test-results'],
@@ -16,13 +18,18 @@ module.exports = {
       ...shared,
       displayName: 'logic',
       testMatch: ['<rootDir>/*/**/*.test.js'],
-      testPathIgnorePatterns: ['/node_modules/', `<rootDir>/(e2e|src/(${PHONE_FOLDERS}))/`],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        `<rootDir>/(e2e|src/(${PHONE_FOLDERS}))/`,
+        ...NODE_TESTS,
+      ],
     },
     {
       ...shared,
       displayName: 'phone',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/*.test.js', `<rootDir>/src/@(${PHONE_FOLDERS})/**/*.test.js`],
+      testPathIgnorePatterns: ['/node_modules/', ...NODE_TESTS],
       setupFiles: ['<rootDir>/test/nativeModules.js'],
     },
   ],

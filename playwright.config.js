@@ -16,5 +16,8 @@ export default defineConfig({
     actionTimeout: 15000,
     launchOptions: { executablePath: findChromium() },
   },
-  webServer: { command: `node bin/sermon-notes-journal.js --port ${PORT}`, port: PORT },
+  webServer: {
+    command: `node bin/sermon-notes-journal.js --port ${PORT} --data :memory:`,
+    port: PORT,
+  },
 });

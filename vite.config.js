@@ -43,6 +43,7 @@ const offline = VitePWA({
     maximumFileSizeToCacheInBytes: 20e6,
     // These change their names when they change, so the first load's download can be reused.
     dontCacheBustURLsMatching: /^assets\/|\.sqlite$/,
+    navigateFallbackDenylist: [/^\/api(\/|$)/],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
   },

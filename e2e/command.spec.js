@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { expect, test } from '@playwright/test';
 
 const run = (...args) =>
-  spawnSync(process.execPath, ['bin/sermon-notes-journal.js', ...args], {
+  spawnSync(process.execPath, ['bin/sermon-notes-journal.js', '--data', ':memory:', ...args], {
     encoding: 'utf8',
     timeout: 20000,
   });
@@ -11,7 +11,7 @@ test('the command explains itself, and names what is wrong', ({ baseURL }) => {
   expect(run('--help')).toMatchObject({ status: 0, stdout: expect.stringContaining('--port') });
   for (const [args, cause] of [
     [['--port', 'eighty'], 'must be a number'],
-    [['--host'], 'Unknown option'],
+    [['--colour'], 'Unknown option'],
     [['--port', new URL(baseURL).port], 'is in use'],
   ]) {
     expect(run(...args)).toMatchObject({ status: 1, stderr: expect.stringContaining(cause) });

@@ -1,0 +1,44 @@
+/** @import { Db } from '../db/tables.js' */
+/** @import { Limits } from '../limits.js' */
+import { sql } from 'kysely';
+import { rateLimited } from '../errors.js';
+import { digest } from './secrets.js';
+
+/**
+ * Counts an attempt, and refuses it if it is one too many. It is counted before it is tried, in
+ * one statement, so that parallel attempts cannot all slip under the limit.
+ * @param {{db: Db, now: () => number, limits: Limits}} services
+ * @param {keyof Limits} kind
+ * @param {string} subject An email address or a network.
+ */
+export async function countAttempt({ db, now, limits }, kind, subject) {
+  const { max, windowMs, what } = limits[kind];
+  const time = now();
+  const isOver = sql`attempts."expiresAt" <= ${time}`;
+  const { count, expiresAt } = await db
+    .insertInto('attempts')
+    .values({ subjectHash: digest(subject), kind, count: 1, expiresAt: time + windowMs })
+    .onConflict((conflict) =>
+      conflict.columns(['subjectHash', 'kind']).doUpdateSet({
+        count: sql`case when ${isOver} then 1 else attempts.count + 1 end`,
+        expiresAt: sql`case when ${isOver} then excluded."expiresAt" else attempts."expiresAt" end`,
+      }),
+    )
+    .returning(['count', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+  if (count > max) throw rateLimited(what, expiresAt - time);
+}
+
+/** Takes back one attempt that should not count. @param {Db} db @param {keyof Limits} kind @param {string} subject */
+export const refundAttempt = (db, kind, subject) =>
+  db
+    .updateTable('attempts')
+    .set((eb) => ({ count: eb('count', '-', 1) }))
+    .where('subjectHash', '=', digest(subject))
+    .where('kind', '=', kind)
+    .where('count', '>', 0)
+    .execute();
+
+/** For when an address's owner has shown that they are there. @param {Db} db @param {string} email */
+export const forgetAttempts = (db, email) =>
+  db.deleteFrom('attempts').where('subjectHash', '=', digest(email)).execute();

@@ -1,0 +1,81 @@
+/** @import { Services } from '../app.js' */
+/** @import { Db } from '../db/tables.js' */
+import { ApiError } from '../errors.js';
+import { MINUTE_MS } from '../limits.js';
+import { countAttempt, forgetAttempts, refundAttempt } from './attempts.js';
+import { digest, newCode } from './secrets.js';
+
+export const CODE_MINUTES = 10;
+const GUESSES_PER_CODE = 5;
+
+const wrongCode = () =>
+  new ApiError(400, 'wrong_code', 'That code is wrong or has expired. Check it, or get a new one.');
+
+/** @param {string} email @param {string} code */
+const hashCode = (email, code) => digest(`${email} ${code}`);
+
+/**
+ * Replaces the address's code. It never looks for an account, so it can reveal none.
+ * @param {Services} services
+ * @param {string} email
+ */
+export async function sendCode(services, email) {
+  const { db, mailer, now } = services;
+  await countAttempt(services, 'codesSent', email);
+  const code = newCode();
+  const fresh = {
+    hash: hashCode(email, code),
+    guesses: 0,
+    expiresAt: now() + CODE_MINUTES * MINUTE_MS,
+  };
+  await db
+    .insertInto('codes')
+    .values({ email, ...fresh })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
+    .execute();
+  try {
+    await mailer.sendCode(email, code);
+  } catch (cause) {
+    await refundAttempt(db, 'codesSent', email);
+    const message = 'The code could not be sent. Check the address, or try again shortly.';
+    throw new ApiError(503, 'unavailable', message, { cause });
+  }
+}
+
+/**
+ * Uses up one guess, and refuses a wrong one. Call it outside a transaction, whose rollback
+ * would give the guess back.
+ * @param {Services} services
+ * @param {string} email
+ * @param {string} code
+ */
+export async function checkCode(services, email, code) {
+  await countAttempt(services, 'codeGuesses', email);
+  const live = await services.db
+    .updateTable('codes')
+    .set((eb) => ({ guesses: eb('guesses', '+', 1) }))
+    .where('email', '=', email)
+    .where('guesses', '<', GUESSES_PER_CODE)
+    .where('expiresAt', '>', services.now())
+    .returning('hash')
+    .executeTakeFirst();
+  // With no code to hit it was no guess, and must not bring the owner nearer to a day's wait.
+  if (!live) await refundAttempt(services.db, 'codeGuesses', email);
+  if (live?.hash !== hashCode(email, code)) throw wrongCode();
+}
+
+/**
+ * Spends a checked code, in the transaction that it pays for. Of two requests, one gets it.
+ * @param {Db} trx
+ * @param {string} email
+ * @param {string} code
+ */
+export async function spendCode(trx, email, code) {
+  const { numDeletedRows } = await trx
+    .deleteFrom('codes')
+    .where('email', '=', email)
+    .where('hash', '=', hashCode(email, code))
+    .executeTakeFirst();
+  if (!numDeletedRows) throw wrongCode();
+  await forgetAttempts(trx, email);
+}

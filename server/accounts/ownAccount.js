@@ -1,0 +1,88 @@
+/** @import { Services } from '../app.js' */
+/** @import { Db } from '../db/tables.js' */
+/** @import { AccountRow } from './queries.js' */
+import { eraseDeleted } from '../db/database.js';
+import { ApiError, unauthorized } from '../errors.js';
+import { countAttempt, forgetAttempts } from './attempts.js';
+import { checkCode, spendCode } from './codes.js';
+import { findAccount, lockAccount, toAccount, updateAccount } from './queries.js';
+import { hashPassword, matchesPassword } from './secrets.js';
+import { endOtherSessions } from './sessions.js';
+
+/**
+ * @typedef {{accountId: string, sessionId: string}} Caller
+ * @typedef {{password?: string, code?: string}} Proof
+ */
+
+const wrongPassword = () => new ApiError(400, 'wrong_password', 'That is not your password.');
+
+/** @param {AccountRow | undefined} account Missing if it was deleted after the token was checked. */
+function existing(account) {
+  if (!account) throw unauthorized();
+  return account;
+}
+
+/**
+ * Refuses a wrong proof. Resolves to the step that spends a right one, which is to open the
+ * transaction that the proof allows.
+ * @param {Services} services
+ * @param {string} accountId
+ * @param {Proof} proof
+ * @returns {Promise<(trx: Db) => Promise<AccountRow>>}
+ */
+async function checkProof(services, accountId, { password, code }) {
+  const { email, passwordHash } = existing(await findAccount(services.db, { id: accountId }));
+  if (code) {
+    await checkCode(services, email, code);
+  } else if (password) {
+    await countAttempt(services, 'passwordGuesses', email);
+    if (!(await matchesPassword(password, passwordHash))) throw wrongPassword();
+  } else {
+    throw new ApiError(400, 'invalid', 'Enter your password, or a code from your email.');
+  }
+  return async (trx) => {
+    const account = existing(await lockAccount(trx, accountId));
+    if (code) await spendCode(trx, email, code);
+    else if (account.passwordHash !== passwordHash) throw wrongPassword();
+    else await forgetAttempts(trx, email);
+    return account;
+  };
+}
+
+/** @param {Services} services @param {Caller} caller */
+export const readAccount = async ({ db }, { accountId }) =>
+  toAccount(existing(await findAccount(db, { id: accountId })));
+
+/**
+ * @param {Services} services
+ * @param {Caller} caller
+ * @param {Proof & {newPassword?: string, isOnboarded?: true}} request
+ */
+export async function changeAccount(services, caller, { newPassword, isOnboarded, ...proof }) {
+  const { accountId, sessionId } = caller;
+  const spendProof = newPassword && (await checkProof(services, accountId, proof));
+  const passwordHash = newPassword && (await hashPassword(newPassword));
+  return services.db.transaction().execute(async (trx) => {
+    let account = existing(await (spendProof ? spendProof(trx) : lockAccount(trx, accountId)));
+    if (passwordHash) {
+      account = await updateAccount(trx, accountId, { passwordHash });
+      await endOtherSessions(trx, accountId, sessionId);
+    }
+    if (isOnboarded && account.onboardedAt === null) {
+      account = await updateAccount(trx, accountId, { onboardedAt: services.now() });
+    }
+    return toAccount(account);
+  });
+}
+
+/** @param {Services} services @param {Caller} caller @param {Proof} proof */
+export async function deleteAccount(services, { accountId }, proof) {
+  const spendProof = await checkProof(services, accountId, proof);
+  await services.db.transaction().execute(async (trx) => {
+    const { email } = await spendProof(trx);
+    await trx.deleteFrom('codes').where('email', '=', email).execute();
+    // Its sessions, tokens and records go with it.
+    await trx.deleteFrom('accounts').where('id', '=', accountId).execute();
+  });
+  await eraseDeleted(services.db);
+}

@@ -1,0 +1,56 @@
+/** @import { Selectable } from 'kysely' */
+/** @import { Account } from '../../src/utils/sync/accountSchemas.js' */
+/** @import { AccountsTable, Db } from '../db/tables.js' */
+import { randomUUID } from 'node:crypto';
+
+/** @typedef {Selectable<AccountsTable>} AccountRow */
+
+/** What an account's owner is told of it. @param {AccountRow} row @returns {Account} */
+export const toAccount = ({ id, email, passwordHash, onboardedAt }) => ({
+  id,
+  email,
+  hasPassword: passwordHash !== null,
+  isOnboarded: onboardedAt !== null,
+});
+
+/** @param {Db} db @param {{id: string} | {email: string}} key */
+export const findAccount = (db, key) =>
+  db
+    .selectFrom('accounts')
+    .selectAll()
+    .where((eb) => eb.and(key))
+    .executeTakeFirst();
+
+/**
+ * Reads an account and holds it until the transaction ends. It writes, because SQLite has no
+ * FOR UPDATE. Take it before any other row, so that no two transactions wait for each other.
+ * @param {Db} trx
+ * @param {string} id
+ */
+export const lockAccount = (trx, id) =>
+  trx
+    .updateTable('accounts')
+    .set((eb) => ({ createdAt: eb.ref('createdAt') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+
+/** @param {Db} trx @param {string} email @param {number} time */
+export const lockOrCreateAccount = (trx, email, time) =>
+  trx
+    .insertInto('accounts')
+    .values({ id: randomUUID(), email, createdAt: time })
+    .onConflict((conflict) =>
+      conflict.column('email').doUpdateSet((eb) => ({ createdAt: eb.ref('accounts.createdAt') })),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/** @param {Db} trx @param {string} id @param {Partial<AccountRow>} changes */
+export const updateAccount = (trx, id, changes) =>
+  trx
+    .updateTable('accounts')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();

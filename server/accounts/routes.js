@@ -1,0 +1,70 @@
+/** @import { FastifyRequest } from 'fastify' */
+/** @import { FastifyPluginAsyncZod } from 'fastify-type-provider-zod' */
+/** @import { Services } from '../app.js' */
+import { normalizeIP } from '@fastify/rate-limit';
+import {
+  accountChangeSchema,
+  accountDeletionSchema,
+  codeRequestSchema,
+  loginSchema,
+  refreshSchema,
+  verifySchema,
+} from '../../src/utils/sync/accountSchemas.js';
+import { unauthorized } from '../errors.js';
+import { countAttempt } from './attempts.js';
+import { sendCode } from './codes.js';
+import { changeAccount, deleteAccount, readAccount } from './ownAccount.js';
+import { endSession, findSession, refreshSession } from './sessions.js';
+import { signInWithCode, signInWithPassword } from './signIn.js';
+
+/** The hook that lets only a signed-in device past. @param {Services} services */
+export const requireSession =
+  ({ db, now }) =>
+  async (/** @type {FastifyRequest} */ request) => {
+    const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+    const session = token && (await findSession(db, token, now()));
+    if (!session) throw unauthorized();
+    Object.assign(request, session);
+  };
+
+/** @param {Services} services */
+const countSignIn = (services) => async (/** @type {FastifyRequest} */ request) =>
+  countAttempt(services, 'networkSignIns', normalizeIP(request.ip));
+
+/** Open to anyone. @type {FastifyPluginAsyncZod<Services>} */
+export const signInRoutes = async (app, services) => {
+  const { db, mailer, now } = services;
+  const preHandler = countSignIn(services);
+
+  app.post('/auth/code', { preHandler, schema: { body: codeRequestSchema } }, async ({ body }) => {
+    await sendCode(services, body.email);
+    return { delivery: mailer.delivery };
+  });
+  app.post('/auth/verify', { preHandler, schema: { body: verifySchema } }, ({ body }) =>
+    signInWithCode(services, body),
+  );
+  app.post('/auth/login', { preHandler, schema: { body: loginSchema } }, ({ body }) =>
+    signInWithPassword(services, body),
+  );
+  app.post('/auth/refresh', { schema: { body: refreshSchema } }, ({ body }) =>
+    refreshSession(db, body.refreshToken, now()),
+  );
+  app.post('/auth/logout', { schema: { body: refreshSchema } }, async ({ body }, reply) => {
+    await endSession(db, body.refreshToken);
+    return reply.code(204).send();
+  });
+};
+
+/** Behind `requireSession`. @type {FastifyPluginAsyncZod<Services>} */
+export const ownAccountRoutes = async (app, services) => {
+  app.get('/me', (request) => readAccount(services, request));
+  app.put('/me', { schema: { body: accountChangeSchema } }, async (request) => {
+    // A password is as slow to hash here as at sign-in.
+    if (request.body.newPassword) await countSignIn(services)(request);
+    return changeAccount(services, request, request.body);
+  });
+  app.delete('/me', { schema: { body: accountDeletionSchema } }, async (request, reply) => {
+    await deleteAccount(services, request, request.body);
+    return reply.code(204).send();
+  });
+};

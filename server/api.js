@@ -1,0 +1,56 @@
+/** @import { FastifyInstance, FastifyPluginAsync, FastifyRequest } from 'fastify' */
+/** @import { Services } from './app.js' */
+/** @import { Limits } from './limits.js' */
+import compress from '@fastify/compress';
+import rateLimit from '@fastify/rate-limit';
+import { sql } from 'kysely';
+import { ownAccountRoutes, requireSession, signInRoutes } from './accounts/routes.js';
+import { notFound, rateLimited } from './errors.js';
+import { syncRoutes } from './sync/routes.js';
+
+/**
+ * @param {FastifyInstance} app
+ * @param {Limits[keyof Limits]} limit
+ * @param {{keyGenerator?: (request: FastifyRequest) => string}} [counting] By network unless told.
+ */
+function limitRequests(app, { max, windowMs, what }, counting) {
+  // The plugin's own hook runs once a request, and a signed-in one has two limits.
+  const count = app.createRateLimit({ max, timeWindow: windowMs, ...counting });
+  app.addHook('onRequest', async (request) => {
+    const result = await count(request);
+    if (!result.isAllowed && result.isExceeded) throw rateLimited(what, result.ttl);
+  });
+}
+
+/** Everything under /api. @type {FastifyPluginAsync<{services: Services}>} */
+export const api = async (app, { services }) => {
+  const { db, now, limits } = services;
+  await app.register(rateLimit, { global: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+    reply.header('content-security-policy', "default-src 'none'; frame-ancestors 'none'");
+  });
+  limitRequests(app, limits.networkRequests);
+
+  // Routes rather than a not-found handler, which the app's pages would outrank.
+  for (const rest of ['/', '/*']) app.all(rest, () => Promise.reject(notFound()));
+  app.get('/health', async () => {
+    await sql`select 1`.execute(db);
+    return { status: 'ok' };
+  });
+  app.register(signInRoutes, services);
+
+  app.register(async (signedIn) => {
+    signedIn.decorateRequest('accountId', '').decorateRequest('sessionId', '');
+    // Before the body is read, so that a stranger cannot make the server hold a large one.
+    signedIn.addHook('onRequest', requireSession(services));
+    limitRequests(signedIn, limits.accountRequests, { keyGenerator: ({ accountId }) => accountId });
+    signedIn.register(ownAccountRoutes, services);
+    signedIn.register(syncRoutes, { db, now });
+  });
+};

@@ -1,0 +1,150 @@
+/** @import { DatabasePlace } from './db/database.js' */
+import { isIP, isIPv6 } from 'node:net';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import envPaths from 'env-paths';
+
+const DEFAULT_PORT = '4316';
+const DATA_FOLDER = envPaths('sermon-notes-journal', { suffix: '' }).data;
+
+export const HELP = `Usage: sermon-notes-journal [--port <number>] [--host <address>] [--data <folder>]
+
+Serves Sermon Notes Journal, with its accounts and sync, and prints its address.
+
+  --port <number>   The port to use (default ${DEFAULT_PORT}). A browser keeps a separate journal
+                    for each address, so use the same port every time.
+  --host <address>  Where to listen (default 127.0.0.1, this computer only).
+  --data <folder>   Where accounts and their notes are kept. :memory: keeps nothing.
+                    The default is ${DATA_FOLDER}
+  --help            Show this text.
+
+Settings, in the environment:
+
+  SERMON_DATABASE_URL  postgres://user:password@host/database, in place of --data.
+  SERMON_SMTP_URL      smtp:// or smtps://user:password@host. Without it, sign-in codes
+                       are printed here.
+  SERMON_MAIL_FROM     The sender of those codes.
+  SERMON_PUBLIC_URL    The https:// address that people use.
+  SERMON_TRUST_PROXY   The IP addresses or ranges of the proxies in front, with commas.`;
+
+/** Stops the command with a message that names what to put right. */
+export class SettingError extends Error {}
+
+/** @typedef {Record<string, string | undefined>} Environment */
+
+/** @param {string} host */
+export const isLoopback = (host) => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/.test(host);
+
+/** @param {string[]} args */
+function readOptions(args) {
+  try {
+    return parseArgs({
+      args,
+      options: {
+        port: { type: 'string', default: DEFAULT_PORT },
+        host: { type: 'string', default: '127.0.0.1' },
+        data: { type: 'string' },
+        help: { type: 'boolean', short: 'h' },
+      },
+    }).values;
+  } catch (error) {
+    throw new SettingError(`${/** @type {Error} */ (error).message}\n\n${HELP}`);
+  }
+}
+
+/**
+ * The message never quotes the value, which may hold a password.
+ * @param {Environment} env
+ * @param {string} name
+ * @param {string} form
+ * @param {(url: URL) => unknown} isValid
+ */
+function readUrl(env, name, form, isValid) {
+  const text = env[name];
+  if (!text) return undefined;
+  try {
+    const url = new URL(text);
+    decodeURIComponent(url.username + url.password);
+    if (isValid(url)) return url;
+  } catch {
+    // Refused below.
+  }
+  throw new SettingError(`${name} must look like ${form}.`);
+}
+
+/** @param {Environment} env @param {string | undefined} data @returns {DatabasePlace} */
+function readDatabase(env, data) {
+  const url = readUrl(
+    env,
+    'SERMON_DATABASE_URL',
+    'postgres://user:password@host/database',
+    ({ protocol }) => /^postgres(ql)?:$/.test(protocol),
+  );
+  if (data === '') throw new SettingError('--data must be a folder, or :memory:.');
+  // A throwaway server must never write to the real database because a variable was left set.
+  if (data === ':memory:') return { file: data };
+  return url ? { url: url.href } : { file: resolve(data ?? DATA_FOLDER, 'server.sqlite') };
+}
+
+/** @param {Environment} env */
+function readSmtp(env) {
+  const url = readUrl(
+    env,
+    'SERMON_SMTP_URL',
+    'smtp://user:password@host:587 or smtps://user:password@host:465, with no query',
+    ({ protocol, hostname, search }) => /^smtps?:$/.test(protocol) && hostname && !search,
+  );
+  if (!url) return undefined;
+  const from = env.SERMON_MAIL_FROM?.trim() ?? '';
+  if (!/^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/.test(from)) {
+    throw new SettingError(
+      'SERMON_MAIL_FROM must be the address that codes are sent from, like notes@example.org.',
+    );
+  }
+  // A code opens an account, so it crosses no network in the clear.
+  return { url, from, requireTLS: !isLoopback(url.hostname) };
+}
+
+/** @param {Environment} env */
+function readProxies(env) {
+  if (!env.SERMON_TRUST_PROXY) return undefined;
+  return env.SERMON_TRUST_PROXY.split(',').map((text) => {
+    const [proxy, address = '', bits = 1] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text.trim()) ?? [];
+    if (proxy && isIP(address) && Number(bits) <= (isIPv6(address) ? 128 : 32)) return proxy;
+    throw new SettingError(
+      'SERMON_TRUST_PROXY must list IP addresses or ranges, like 127.0.0.1,10.0.0.0/8.',
+    );
+  });
+}
+
+/**
+ * Every option and setting, checked. Gives nothing if only help was asked for.
+ * @param {string[]} args
+ * @param {Environment} env
+ */
+export function readConfig(args, env) {
+  const { port, host, data, help } = readOptions(args);
+  if (help) return undefined;
+  if (!/^\d+$/.test(port) || Number(port) > 65535) {
+    throw new SettingError(`--port must be a number from 0 to 65535, not "${port}".`);
+  }
+  // Node takes an empty host to mean every network.
+  if (!host.trim()) throw new SettingError('--host must be an address, like 127.0.0.1.');
+  return {
+    port: Number(port),
+    host,
+    database: readDatabase(env, data),
+    smtp: readSmtp(env),
+    proxies: readProxies(env),
+    publicUrl: readUrl(
+      env,
+      'SERMON_PUBLIC_URL',
+      'https://notes.example.org, with no path',
+      ({ protocol, hostname, href, origin }) =>
+        href === `${origin}/` &&
+        (protocol === 'https:' || (protocol === 'http:' && isLoopback(hostname))),
+    ),
+  };
+}
+
+/** @typedef {NonNullable<ReturnType<typeof readConfig>>} Config */

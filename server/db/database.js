@@ -1,0 +1,31 @@
+/** @import { Db } from './tables.js' */
+import { Kysely, Migrator, sql, SqliteIntrospector } from 'kysely';
+import { MIGRATIONS } from './migrations.js';
+import { postgresDialect } from './postgres.js';
+import { sqliteDialect } from './sqlite.js';
+
+/** @typedef {{url: string} | {file: string}} DatabasePlace */
+
+/**
+ * Opens PostgreSQL or SQLite, and brings its tables up to date. On SQLite there is one connection,
+ * so using `db` inside one of its own transactions waits for ever.
+ * @param {DatabasePlace} place
+ */
+export async function openDatabase(place) {
+  /** @type {Db} */
+  const db = new Kysely({
+    dialect: 'url' in place ? postgresDialect(place.url) : sqliteDialect(place.file),
+  });
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (!error) return db;
+  await db.destroy();
+  throw error;
+}
+
+/** SQLite blanks what is deleted, but its write-ahead log keeps the older pages until this. @param {Db} db */
+export async function eraseDeleted(db) {
+  if (db.introspection instanceof SqliteIntrospector) {
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  }
+}

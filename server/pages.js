@@ -1,0 +1,53 @@
+/** @import { FastifyError, FastifyPluginAsync, FastifyReply, FastifyRequest } from 'fastify' */
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import files from '@fastify/static';
+import { notFound } from './errors.js';
+
+/** @param {string} folder */
+function inlineScriptHashes(folder) {
+  const html = readFileSync(join(folder, 'index.html'), 'utf8');
+  return [...html.matchAll(/<script>(.*?)<\/script>/gs)].map(
+    ([, script]) => `'sha256-${createHash('sha256').update(script).digest('base64')}'`,
+  );
+}
+
+/** Read for each request, so that a new build is served without a restart. @param {string} folder */
+const contentPolicy = (folder) =>
+  [
+    "default-src 'self'",
+    // The browser's SQLite is WebAssembly.
+    `script-src 'self' 'wasm-unsafe-eval' ${inlineScriptHashes(folder).join(' ')}`,
+    // react-native-web writes its styles into the page.
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' data: blob:",
+    "object-src 'none'",
+    "base-uri 'none'",
+    "form-action 'self'",
+    "frame-ancestors 'none'",
+  ].join('; ');
+
+/**
+ * Addresses such as /bible/WEB/John.3 are the app's own pages, though they look like files.
+ * @param {FastifyRequest} request
+ * @param {FastifyReply} reply
+ */
+function sendAppPage({ method, url }, reply) {
+  if (!['GET', 'HEAD'].includes(method) || url.startsWith('/assets/')) throw notFound();
+  return reply.sendFile('index.html');
+}
+
+/** The built web app. @type {FastifyPluginAsync<{folder: string}>} */
+export const pages = async (app, { folder }) => {
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('content-security-policy', contentPolicy(folder));
+  });
+  await app.register(files, { root: folder, dotfiles: 'ignore' });
+  app.setNotFoundHandler(sendAppPage);
+  app.setErrorHandler((/** @type {FastifyError} */ error, request, reply) => {
+    // A path that climbs out of the folder is one more address with no file.
+    if (error.statusCode === 403) return sendAppPage(request, reply);
+    throw error;
+  });
+};
