@@ -54,3 +54,9 @@ Object.assign(require('@react-native/jest-preset/jest/MockNativeMethods').defaul
   getBoundingClientRect: () => ({ top: 0, height: 0 }),
   setSelection: () => {},
 });
+
+// Only the native half is replaced, so the library's own checks still run on what it is given.
+jest.mock(
+  'react-native-notify-kit/dist/NotifeeNativeModule.js',
+  () => require('./notifyKitStandIn.js').NativeModuleStandIn,
+);

@@ -8,7 +8,9 @@ import { damageMark } from './damageMark';
 import * as files from './files';
 import * as lifecycle from './lifecycle';
 import { openParking } from './parking';
+import { openReminder } from './reminder';
 import { isStorageLasting, openStorage, saveJournalFile } from './storage';
+import { currentTimeZone } from './timeZone.js';
 
 /**
  * A large journal is not checked at each start, so damage once found is marked until a check passes.
@@ -39,6 +41,8 @@ export async function startUp(onStep) {
       files,
       parking,
       lifecycle,
+      reminder: openReminder(),
+      currentTimeZone,
       applyTheme,
       copyText,
       saveJournalFile,

@@ -1,0 +1,66 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { Choice } from '../../components/Chip.js';
+import { Field } from '../../components/Field.js';
+import { InterestsField } from '../../components/InterestsField.js';
+import { ReminderField } from '../../components/ReminderField.js';
+import { Gutter, Screen, ScreenTitle } from '../../components/Screen.js';
+import { themedStyles } from '../../components/theme.js';
+import { useInterests } from '../../hooks/useInterests.js';
+import { useReminder } from '../../hooks/useReminder.js';
+import { useChangeSettings, useDefaultTranslation } from '../../hooks/useSettings.js';
+import { TRANSLATIONS } from '../../utils/scripture/numbering.js';
+import { SPACE } from '../../utils/theme/tokens.js';
+
+const ABOUT_TRANSLATION = {
+  WEB: 'The World English Bible, in modern English.',
+  KJV: 'The King James Version.',
+};
+
+/** Each choice is stored as it is made, as in Settings. @param {{onDone: () => unknown}} props */
+export function OnboardingScreen({ onDone }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const translation = useDefaultTranslation();
+  const changeSettings = useChangeSettings();
+  return (
+    <View style={[styles.page, { paddingBottom: bottom }]}>
+      <Screen action={{ label: 'Done', onPress: onDone }}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.top}>
+            <View style={styles.title}>
+              <ScreenTitle>Make it yours</ScreenTitle>
+            </View>
+            <Button kind="plain" label="Skip" onPress={onDone} />
+          </View>
+          <Gutter style={styles.choices}>
+            <AppText tone="muted">You can change any of these later, in Settings.</AppText>
+            <InterestsField {...useInterests()} />
+            <Field label="Default translation">
+              <Choice
+                label="Default translation"
+                options={TRANSLATIONS}
+                value={translation}
+                onChange={(chosen) => changeSettings({ translation: chosen })}
+              />
+              <AppText variant="detail" tone="muted">
+                {ABOUT_TRANSLATION[translation]}
+              </AppText>
+            </Field>
+            <ReminderField {...useReminder()} />
+          </Gutter>
+        </ScrollView>
+      </Screen>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  content: { paddingBottom: SPACE.md },
+  top: { flexDirection: 'row', alignItems: 'baseline', paddingRight: SPACE.gutter },
+  title: { flex: 1 },
+  choices: { gap: SPACE.lg },
+}));
