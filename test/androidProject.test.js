@@ -1,0 +1,36 @@
+// Nothing here compiles the Android project. These only show that its files agree with the libraries'.
+import { existsSync, readFileSync } from 'node:fs';
+
+const read = (path) => readFileSync(path, 'utf8');
+const MAIN = 'android/app/src/main';
+const manifest = read(`${MAIN}/AndroidManifest.xml`);
+const permissionsIn = (xml) =>
+  [...xml.matchAll(/<uses-permission\s+android:name="android\.permission\.(\w+)"([^>]*)>/g)].map(
+    ([, name, rest]) => ({ name, isRemoved: rest.includes('tools:node="remove"') }),
+  );
+const namesOf = (permissions) => permissions.map(({ name }) => name);
+
+test('every permission that a library asks for is either kept or removed by name', () => {
+  const { dependencies, devDependencies } = JSON.parse(read('package.json'));
+  const asked = Object.keys({ ...dependencies, ...devDependencies })
+    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter((path) => existsSync(path))
+    .flatMap((path) => namesOf(permissionsIn(read(path))));
+  expect(asked).toContain('SCHEDULE_EXACT_ALARM');
+  expect(namesOf(permissionsIn(manifest))).toEqual(expect.arrayContaining(asked));
+});
+
+test('only what sync and the reminder need is kept', () => {
+  expect(namesOf(permissionsIn(manifest).filter(({ isRemoved }) => !isRemoved))).toEqual([
+    'INTERNET',
+    'ACCESS_NETWORK_STATE',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'WAKE_LOCK',
+  ]);
+});
+
+test('the icon that the reminder names exists', () => {
+  const [, icon] = read('src/utils/device/reminder.js').match(/smallIcon: '(\w+)'/);
+  expect(existsSync(`${MAIN}/res/drawable/${icon}.xml`)).toBe(true);
+});
