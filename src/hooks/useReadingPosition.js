@@ -7,10 +7,13 @@ import { useAppDispatch, useOutsideChanges } from './useStore.js';
 
 /**
  * The stored place where reading stopped.
- * @param {(place: Place) => void} onMoved Called when something else, such as a restore, has moved it.
+ * @param {(place: Place) => void} onMoved Called when a restore or another device has moved it.
+ * @param {boolean} isBeingRead While it is, `onMoved` waits, and reading on makes the move out of date.
  */
-export function useReadingPosition(onMoved) {
+export function useReadingPosition(onMoved, isBeingRead) {
   const dispatch = useAppDispatch();
+  const outsideChanges = useOutsideChanges();
+  const changes = useRef({ latest: outsideChanges, seen: outsideChanges }).current;
   const known = useRef(/** @type {Place | null} */ (null));
   const position = useMemo(
     () => ({
@@ -19,23 +22,23 @@ export function useReadingPosition(onMoved) {
       /** @param {Place} place */
       save(place) {
         known.current = place;
+        changes.seen = changes.latest;
         dispatch(marksApi.endpoints.savePosition.initiate(place, { track: false }));
       },
     }),
-    [dispatch],
+    [changes, dispatch],
   );
 
-  const outsideChanges = useOutsideChanges();
-  const seenChanges = useRef(outsideChanges);
   useEffect(() => {
-    if (seenChanges.current === outsideChanges) return;
-    seenChanges.current = outsideChanges;
+    changes.latest = outsideChanges;
+    if (isBeingRead || changes.seen === outsideChanges) return;
+    changes.seen = outsideChanges;
     const before = known.current;
     position.read().then((place) => {
       if (!place) return;
       if (place.translation !== before?.translation || place.verse !== before.verse) onMoved(place);
     });
-  }, [onMoved, outsideChanges, position]);
+  }, [changes, isBeingRead, onMoved, outsideChanges, position]);
 
   return position;
 }

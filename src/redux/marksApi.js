@@ -1,4 +1,4 @@
-// What the reader leaves in the journal: highlights, bookmarks and the reading place.
+// What the reader leaves in the journal: highlights, bookmarks, the reading place and the reading log.
 /** @import { Passage, Translation } from '../utils/scripture/numbering.js' */
 /** @import { Services, Thunk } from './services.js' */
 import { api, calling } from './api.js';
@@ -46,3 +46,9 @@ export const readPosition =
   () =>
   (_dispatch, _getState, { journal }) =>
     journal.readPosition();
+
+/** Nobody asked for this, so a failure raises no notice. @type {(verse: number) => Thunk<Promise<unknown>>} */
+export const logReading =
+  (verse) =>
+  (_dispatch, _getState, { journal }) =>
+    journal.logReading(verse).catch(() => {});

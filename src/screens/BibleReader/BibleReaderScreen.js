@@ -1,6 +1,7 @@
 /** @import { ReaderParams } from '../../hooks/useAppNavigation.js' */
 /** @import { Place } from '../../hooks/useReadingPosition.js' */
 import { useCallback, useEffect } from 'react';
+import { useIsInView } from '../../hooks/useIsInView.js';
 import { useReadingPosition } from '../../hooks/useReadingPosition.js';
 import { useDefaultTranslation } from '../../hooks/useSettings.js';
 import { Reader } from './Reader.js';
@@ -17,6 +18,7 @@ export function BibleTabScreen({ route: { params }, navigation: { setParams } })
       (/** @type {Place} */ { translation, verse }) => setParams(paramsAt(translation, verse)),
       [setParams],
     ),
+    useIsInView(),
   );
 
   useEffect(() => {

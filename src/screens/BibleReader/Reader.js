@@ -10,6 +10,7 @@ import { NoticeSlot } from '../../components/Notices.js';
 import { PassagePicker } from '../../components/PassagePicker.js';
 import { Screen } from '../../components/Screen.js';
 import { useChapter } from '../../hooks/useBible.js';
+import { useReadingLog } from '../../hooks/useReadingLog.js';
 import { useDefaultTranslation } from '../../hooks/useSettings.js';
 import { convertVerse } from '../../utils/scripture/numbering.js';
 import { chapterPassage, versePassage } from '../../utils/scripture/passage.js';
@@ -39,6 +40,7 @@ export function Reader({ params, onChange, onRead, onBack }) {
   const translation = place?.chapter.translation ?? defaultTranslation;
   const { chapter, failure, retry } = useChapter(place?.chapter);
   const selection = place && selectionOn(tapped, place.chapter);
+  useReadingLog(chapter && !failure && !sheet ? place?.chapter.first : undefined);
 
   const go = useCallback(
     /** @param {ReaderParams} next @param {{selection?: Passage, isByUser?: boolean}} [options] */

@@ -31,3 +31,30 @@ test('the setting is not stored if the place cannot follow it', async () => {
   await expect(journal.saveSettings({ translation: 'KJV' })).rejects.toThrow();
   expect((await journal.readSettings()).translation).toBe('WEB');
 });
+
+test('interests are stored as JSON, and no reminder as NULL', async () => {
+  const journal = await testJournal();
+  await journal.saveSettings({ interests: ['hope', 'grace'], reminderTime: '07:00' });
+  await journal.saveSettings({ reminderTime: null });
+  expect(journal.sqlite.prepare('SELECT name, value FROM settings').all()).toEqual([
+    { name: 'interests', value: '["hope","grace"]' },
+    { name: 'reminderTime', value: null },
+  ]);
+  expect((await journal.readSettings()).interests).toEqual(['hope', 'grace']);
+});
+
+test('a value that is no different is not written', async () => {
+  const journal = await testJournal();
+  await journal.savePosition({ translation: 'KJV', verse: 43003016 });
+  await journal.saveSettings({ interests: ['hope'], timeZone: 'Asia/Tokyo' });
+  const writes = () => journal.sqlite.prepare('SELECT total_changes()').pluck().get();
+  const before = writes();
+  await journal.saveSettings({ interests: ['hope'], timeZone: 'Asia/Tokyo', translation: 'WEB' });
+  expect(writes()).toBe(before);
+});
+
+test.each([null, '', '{}', '["hope"'])('interests stored as %p read as none', async (value) => {
+  const journal = await testJournal();
+  journal.sqlite.prepare("INSERT INTO settings (name, value) VALUES ('interests', ?)").run(value);
+  expect((await journal.readSettings()).interests).toEqual([]);
+});
