@@ -24,8 +24,8 @@ export default function App({ restart }) {
   useEffect(() => {
     if (failure) return;
     startUp(setProgress).then(
-      ({ services, settings }) => {
-        const created = createStore(services, settings);
+      ({ services, settings, account }) => {
+        const created = createStore(services, settings, account);
         if (services.journal.isDamaged) created.dispatch(damageFound());
         setStore(created);
       },

@@ -9,6 +9,37 @@ jest.mock(
 jest.mock('@react-native-clipboard/clipboard', () => ({ setString: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
 
+jest.mock('react-native-keychain', () => {
+  const items = new Map();
+  return {
+    ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
+    getGenericPassword: jest.fn(async ({ service }) => items.get(service) ?? false),
+    setGenericPassword: jest.fn(async (username, password, { service }) => {
+      items.set(service, { service, username, password });
+      return { service };
+    }),
+    resetGenericPassword: jest.fn(async ({ service }) => items.delete(service) || true),
+  };
+});
+
+jest.mock('@react-native-community/netinfo', () => {
+  const listeners = new Set();
+  let state = { isConnected: true };
+  return {
+    configure: jest.fn(),
+    addEventListener(listener) {
+      listeners.add(listener);
+      listener(state);
+      return () => listeners.delete(listener);
+    },
+    /** For tests: what the system would report. */
+    setConnected(isConnected) {
+      state = { isConnected };
+      listeners.forEach((listener) => listener(state));
+    },
+  };
+});
+
 jest.mock('@op-engineering/op-sqlite', () => {
   const fs = require('node:fs');
   const folder = fs.mkdtempSync(`${require('node:os').tmpdir()}/phone-`);

@@ -3,17 +3,21 @@ import { RADIUS, SPACE } from '../utils/theme/tokens.js';
 import { AppText } from './AppText.js';
 import { themedStyles, useTheme } from './theme.js';
 
+/** @param {{children?: string}} props */
+export const Problem = ({ children }) =>
+  children ? (
+    <AppText role="alert" variant="detail" tone="danger">
+      {children}
+    </AppText>
+  ) : null;
+
 /** A control under its label, with its problem beside it. @param {{label?: string, problem?: string, children: import('react').ReactNode}} props */
 export function Field({ label, problem, children }) {
   return (
     <View style={useFieldStyles().field}>
       {label && <AppText variant="control">{label}</AppText>}
       {children}
-      {problem && (
-        <AppText role="alert" variant="detail" tone="danger">
-          {problem}
-        </AppText>
-      )}
+      <Problem>{problem}</Problem>
     </View>
   );
 }

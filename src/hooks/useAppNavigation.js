@@ -7,7 +7,7 @@ import { toOsis } from '../utils/scripture/passage.js';
 /**
  * @typedef {{id?: string, type?: EntryType, passage?: Passage}} NoteParams Without an id, a new note.
  * @typedef {{translation?: Translation, osis?: string, scrollTo?: {verse: number}}} ReaderParams
- * @typedef {{Tabs: undefined, Note: NoteParams, Passage: ReaderParams}} StackParams
+ * @typedef {{Tabs: undefined, Note: NoteParams, Passage: ReaderParams, Welcome: undefined, Onboarding: undefined}} StackParams
  */
 
 export function useAppNavigation() {
@@ -24,6 +24,10 @@ export function useAppNavigation() {
         navigation.dispatch(
           StackActions.push('Passage', { translation: passage.translation, osis: toOsis(passage) }),
         ),
+      openWelcome: () => navigation.navigate('Welcome'),
+      openOnboarding: () => navigation.dispatch(StackActions.replace('Onboarding')),
+      /** Also from a screen that the app opened on, which has no tabs beneath it. @param {'Home'} [tab] */
+      backToTabs: (tab) => navigation.dispatch(StackActions.popTo('Tabs', tab && { screen: tab })),
       goBack: () => navigation.goBack(),
     }),
     [navigation],

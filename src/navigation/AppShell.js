@@ -1,12 +1,16 @@
+import { StyleSheet, View } from 'react-native';
 import { JournalTrouble } from '../components/JournalTrouble.js';
 import { NoticeProvider } from '../components/Notices.js';
 import { Sheet, SheetBody } from '../components/Sheet.js';
 import { DoubleTapGuard } from '../components/doubleTap';
 import { ThemeProvider } from '../components/theme.js';
+import { useAccount } from '../hooks/useAccount.js';
+import { useAccountUpkeep } from '../hooks/useAccountUpkeep.js';
 import { useDailyPurge } from '../hooks/useEntries.js';
 import { useNotices, useShownNotice } from '../hooks/useNotices.js';
 import { useDeviceTheme, useSettings } from '../hooks/useSettings.js';
 import { useSharing } from '../hooks/useSharing.js';
+import { useNoteActivity, useSyncing } from '../hooks/useSync.js';
 import { DAMAGED } from '../utils/journal/failure.js';
 import { RootNavigator } from './RootNavigator.js';
 
@@ -14,6 +18,9 @@ import { RootNavigator } from './RootNavigator.js';
 function AppWide() {
   const { isDamageShown, acknowledgeDamage } = useNotices();
   const { saveJournalFile } = useSharing();
+  const { isSignedIn } = useAccount();
+  useSyncing(isSignedIn);
+  useAccountUpkeep(isSignedIn);
   useDailyPurge();
   useDeviceTheme();
   return (
@@ -30,16 +37,31 @@ function AppWide() {
 /** Apart from the shell, so that a notice does not draw the screens again. @param {{children: import('react').ReactNode}} props */
 const Notices = ({ children }) => <NoticeProvider {...useShownNotice()}>{children}</NoticeProvider>;
 
+/** Notices touches, clicks and keys, and takes none of them. @param {{children: import('react').ReactNode}} props */
+function ActivityWatch({ children }) {
+  const note = useNoteActivity();
+  const listeners = { onTouchStart: note, onPointerDown: note, onKeyDownCapture: note };
+  return (
+    <View {...listeners} style={styles.whole}>
+      {children}
+    </View>
+  );
+}
+
 export function AppShell() {
   const { theme, textSize } = useSettings();
   return (
     <ThemeProvider theme={theme} textSize={textSize}>
       <DoubleTapGuard>
         <Notices>
-          <RootNavigator />
+          <ActivityWatch>
+            <RootNavigator />
+          </ActivityWatch>
           <AppWide />
         </Notices>
       </DoubleTapGuard>
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({ whole: { flex: 1 } });

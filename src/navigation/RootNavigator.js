@@ -1,14 +1,21 @@
 /** @import { StackParams } from '../hooks/useAppNavigation.js' */
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary.js';
 import { useTheme } from '../components/theme.js';
+import { useErasures, useIsFirstLaunch } from '../hooks/useAccount.js';
 import { PassageScreen } from '../screens/BibleReader/BibleReaderScreen.js';
 import { NoteEditorScreen } from '../screens/NoteEditor/NoteEditorScreen.js';
+import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen.js';
+import { OnboardingRoute } from './OnboardingRoute.js';
 import { RouteFrame } from './RouteFrame.js';
 import { Tabs } from './Tabs.js';
-import { linking } from './linking.js';
+import { createLinking } from './linking.js';
 
 const Stack = /** @type {ReturnType<typeof createNativeStackNavigator<StackParams>>} */ (
   createNativeStackNavigator()
@@ -24,7 +31,31 @@ const guarded = ({ navigation, children }) => (
   </RouteFrame>
 );
 
+/**
+ * Screens hold notes in state of their own, so all are made anew when the journal is removed.
+ * Welcome stays, with what was typed in it.
+ * @param {ReturnType<typeof useNavigationContainerRef>} container
+ */
+function useFreshScreens(container) {
+  const erasures = useErasures();
+  useEffect(() => {
+    if (erasures === 0) return;
+    const kept = container.getRootState()?.routes.filter(({ name }) => name === 'Welcome') ?? [];
+    container.resetRoot({
+      index: kept.length,
+      routes: [{ name: 'Tabs' }, ...kept.map(({ key, name }) => ({ key, name }))],
+    });
+  }, [container, erasures]);
+}
+
 export function RootNavigator() {
+  const container = useNavigationContainerRef();
+  const isFirstLaunch = useIsFirstLaunch();
+  const linking = useMemo(
+    () => createLinking(() => isFirstLaunch && !container.isReady()),
+    [container, isFirstLaunch],
+  );
+  useFreshScreens(container);
   const { colors, isDark } = useTheme();
   const theme = useMemo(
     () => ({
@@ -42,11 +73,22 @@ export function RootNavigator() {
     [colors, isDark],
   );
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
+    <NavigationContainer
+      ref={container}
+      theme={theme}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+    >
+      <Stack.Navigator
+        initialRouteName={isFirstLaunch ? 'Welcome' : 'Tabs'}
+        screenOptions={{ headerShown: false }}
+        screenLayout={guarded}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Note" component={NoteEditorScreen} getId={({ params }) => params?.id} />
         <Stack.Screen name="Passage" component={PassageScreen} />
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="Onboarding" component={OnboardingRoute} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -14,12 +14,20 @@ const TAB_PATHS = {
   Settings: 'settings',
 };
 
+const PAGE_PATHS = { Welcome: 'welcome', Onboarding: 'onboarding' };
+
+/** @type {(paths: Record<string, string>, section?: string) => string | undefined} */
+const nameAt = (paths, section) => Object.keys(paths).find((name) => paths[name] === section);
+
+/** @param {string} path */
+const partsOf = (path) => path.split(/[?#]/)[0].split('/').filter(Boolean);
+
 /** @type {(name: string, params?: object) => State['routes'][number]} */
 const tabs = (name, params) => ({ name: 'Tabs', state: { routes: [{ name, params }] } });
 
 /** @type {(path: string) => State} */
 export const getStateFromPath = (path) => {
-  const [section, first, second] = path.split(/[?#]/)[0].split('/').filter(Boolean);
+  const [section, first, second] = partsOf(path);
   if (section === 'note' && first) {
     return {
       index: 1,
@@ -29,9 +37,8 @@ export const getStateFromPath = (path) => {
   if (section === 'bible' && /^(KJV|WEB)$/i.test(first ?? '')) {
     return { routes: [tabs('Bible', { translation: first.toUpperCase(), osis: second })] };
   }
-  return {
-    routes: [tabs(Object.entries(TAB_PATHS).find(([, each]) => each === section)?.[0] ?? 'Home')],
-  };
+  const page = nameAt(PAGE_PATHS, section);
+  return { routes: [page ? { name: page } : tabs(nameAt(TAB_PATHS, section) ?? 'Home')] };
 };
 
 /** @type {(state: State) => string} */
@@ -40,7 +47,9 @@ export const getPathFromState = (state) => {
   const { id, translation, osis } = /** @type {NoteParams & ReaderParams} */ (route?.params ?? {});
   if (route?.name === 'Note') return `/note/${id ?? 'new'}`;
   if (osis) return `/bible/${translation}/${osis}`;
-  return `/${TAB_PATHS[/** @type {keyof typeof TAB_PATHS} */ (route?.name)] ?? ''}`;
+  /** @type {Record<string, string | undefined>} */
+  const paths = { ...TAB_PATHS, ...PAGE_PATHS };
+  return `/${paths[route?.name ?? 'Home'] ?? ''}`;
 };
 
 /** For a link that arrives while the app is running. @param {State} state */
@@ -48,6 +57,7 @@ export function getActionFromState(state) {
   const { name, params } = /** @type {{name: string, params?: NoteParams}} */ (
     findFocusedRoute(state)
   );
+  if (name in PAGE_PATHS) return CommonActions.navigate(name);
   if (name !== 'Note') {
     return CommonActions.navigate('Tabs', { screen: name, params, merge: !params }, { pop: true });
   }
@@ -56,9 +66,12 @@ export function getActionFromState(state) {
     : StackActions.push('Note', {});
 }
 
-export const linking = /** @type {import('@react-navigation/native').LinkingOptions<{}>} */ ({
-  prefixes: ['sermonnotes://'],
-  getStateFromPath,
-  getPathFromState,
-  getActionFromState,
-});
+/** @param {() => boolean} isWelcomeDue Whether the bare address should lead to Welcome. */
+export const createLinking = (isWelcomeDue) =>
+  /** @type {import('@react-navigation/native').LinkingOptions<{}>} */ ({
+    prefixes: ['sermonnotes://'],
+    getStateFromPath: (path) =>
+      getStateFromPath(partsOf(path).length === 0 && isWelcomeDue() ? PAGE_PATHS.Welcome : path),
+    getPathFromState,
+    getActionFromState,
+  });

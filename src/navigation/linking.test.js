@@ -7,6 +7,8 @@ test.each([
   '/library',
   '/prayers',
   '/settings',
+  '/welcome',
+  '/onboarding',
   '/note/new',
   '/note/abc',
 ])('%s leads to a screen with the same address', (path) =>

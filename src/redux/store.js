@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { NO_ACCOUNT, accountSlice } from './accountSlice.js';
 import { api } from './api.js';
 import { noticesSlice } from './noticesSlice.js';
 import { outsideChangesSlice } from './outsideChangesSlice.js';
@@ -8,17 +9,19 @@ import { transferSlice } from './transferSlice.js';
 /**
  * @param {import('./services.js').Services} services
  * @param {import('../utils/journal/settings.js').Settings} settings
+ * @param {Partial<typeof NO_ACCOUNT>} [account]
  */
-export const createStore = (services, settings) =>
+export const createStore = (services, settings, account) =>
   configureStore({
     reducer: {
+      account: accountSlice.reducer,
       api: api.reducer,
       settings: settingsSlice.reducer,
       notices: noticesSlice.reducer,
       outsideChanges: outsideChangesSlice.reducer,
       transfer: transferSlice.reducer,
     },
-    preloadedState: { settings },
+    preloadedState: { settings, account: { ...NO_ACCOUNT, ...account } },
     middleware: (getDefault) =>
       getDefault({ thunk: { extraArgument: services } }).concat(api.middleware),
     // The default waits for the next frame, which delays every read by one.

@@ -8,7 +8,7 @@ import { removeQuietly, reservedRoom } from './reservedRoom.js';
  * @typedef {object} Parking
  * @property {() => Edit[]} all What is parked now, from this run or an earlier one.
  * @property {(edit: Edit) => Promise<boolean>} park Replaces what its note had parked. False if there was no room.
- * @property {(id: string) => void} unpark
+ * @property {(id: string) => unknown} unpark Can be awaited, to know that the copy has gone.
  */
 
 const { fs } = BlobUtil;
@@ -73,8 +73,6 @@ export async function openParking() {
         return isWritten;
       }).catch(() => false);
     },
-    unpark(id) {
-      if (edits.delete(id)) enqueue(() => replaceFile(id, undefined));
-    },
+    unpark: (id) => edits.delete(id) && enqueue(() => replaceFile(id, undefined)),
   };
 }

@@ -71,8 +71,6 @@ export const openParking = async () => {
   return {
     all: () => [...latest.values()].flatMap(({ edit }) => edit ?? []),
     park: (edit) => put({ id: edit.draft.id, revision: ++revision, edit }),
-    unpark(id) {
-      if (latest.get(id)?.edit) put({ id, revision: ++revision });
-    },
+    unpark: (id) => latest.get(id)?.edit && put({ id, revision: ++revision }),
   };
 };

@@ -2,14 +2,18 @@
 import { openBible } from '../db/bible.js';
 import { openJournal } from '../db/journal.js';
 import { storeParked } from '../editor/storeParked.js';
+import { createClient } from '../server/client.js';
+import { createSyncRunner } from '../server/syncRunner.js';
 import { applyTheme } from './appearance';
 import { copyText } from './clipboard';
-import { damageMark } from './damageMark';
+import { damageMark, invitationMark, launchMark } from './deviceMarks';
 import * as files from './files';
 import * as lifecycle from './lifecycle';
+import * as network from './network';
 import { openParking } from './parking';
 import { openReminder } from './reminder';
 import { isStorageLasting, openStorage, saveJournalFile } from './storage';
+import { vault } from './vault';
 import { currentTimeZone } from './timeZone.js';
 
 /**
@@ -25,6 +29,13 @@ async function openRememberingDamage(driver) {
   return journal;
 }
 
+/** True once on each device, and never for someone who has a journal already. @param {import('../db/journal.js').Journal} journal */
+async function takeFirstLaunch(journal) {
+  if (await launchMark.isSet()) return false;
+  await launchMark.set().catch(() => {});
+  return !journal.isDamaged && journal.isEmpty();
+}
+
 /**
  * Everything that the store is built with.
  * @param {(step: StartupStep) => void} onStep
@@ -34,6 +45,8 @@ export async function startUp(onStep) {
   const journal = await openRememberingDamage(drivers.journal);
   const parking = await openParking();
   await storeParked(journal, parking);
+  const client = createClient(vault);
+  const owner = await journal.readOwner();
   return {
     services: {
       journal,
@@ -41,6 +54,10 @@ export async function startUp(onStep) {
       files,
       parking,
       lifecycle,
+      network,
+      client,
+      sync: createSyncRunner({ journal, client, lifecycle, onReconnect: network.onReconnect }),
+      invitationMark,
       reminder: openReminder(),
       currentTimeZone,
       applyTheme,
@@ -49,5 +66,10 @@ export async function startUp(onStep) {
       isStorageLasting,
     },
     settings: await journal.readSettings(),
+    account: {
+      owner,
+      account: await client.resume(owner),
+      isFirstLaunch: (await takeFirstLaunch(journal)) && !owner,
+    },
   };
 }

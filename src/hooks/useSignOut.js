@@ -1,0 +1,52 @@
+/** @import { Unsent } from '../redux/signOutThunks.js' */
+import { useState } from 'react';
+import { findUnsent, signOut } from '../redux/signOutThunks.js';
+import { describeFailure } from '../utils/journal/failure.js';
+import { useAccount } from './useAccount.js';
+import { useNotify } from './useNotices.js';
+import { useAppDispatch, useAppSelector } from './useStore.js';
+import { useTransfer } from './useTransfer.js';
+
+/** @param {Unsent} unsent */
+const isAllOnServer = ({ isChecked, entryCount, otherCount, parkedTitles }) =>
+  isChecked && entryCount + otherCount + parkedTitles.length === 0;
+
+/** Signs out at once if the server holds everything. Otherwise `question` is the props of a `SignOutSheet`. */
+export function useSignOut() {
+  const dispatch = useAppDispatch();
+  const notify = useNotify();
+  const { owner } = useAccount();
+  const { backUp } = useTransfer();
+  const transfer = useAppSelector((state) => state.transfer);
+  const [unsent, setUnsent] = useState(/** @type {Unsent | undefined} */ (undefined));
+  const [isBusy, setIsBusy] = useState(false);
+
+  /** @param {() => Promise<void>} work */
+  async function run(work) {
+    setIsBusy(true);
+    await work().catch((error) =>
+      notify({ message: `Not signed out. ${describeFailure(error).message}`, isError: true }),
+    );
+    setIsBusy(false);
+  }
+
+  return {
+    isBusy,
+    begin: () =>
+      run(async () => {
+        const found = await dispatch(findUnsent());
+        if (isAllOnServer(found)) await dispatch(signOut());
+        else setUnsent(found);
+      }),
+    question: unsent &&
+      owner && {
+        email: owner.email,
+        unsent,
+        backup: transfer,
+        isBusy,
+        onBackUp: backUp,
+        onConfirm: () => run(() => dispatch(signOut()).then(() => setUnsent(undefined))),
+        onCancel: () => setUnsent(undefined),
+      },
+  };
+}

@@ -1,0 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { refreshAccount, startSync } from '../redux/accountThunks.js';
+import { storeParked } from '../utils/editor/storeParked.js';
+import { useAppDispatch, useAppSelector, useServices } from './useStore.js';
+
+/** Keeps the journal in sync for as long as someone is signed in. @param {boolean} isSignedIn */
+export function useSyncing(isSignedIn) {
+  const dispatch = useAppDispatch();
+  const { sync } = useServices();
+  useEffect(() => {
+    if (!isSignedIn) return undefined;
+    dispatch(startSync());
+    dispatch(refreshAccount());
+    return () => {
+      sync.stop();
+    };
+  }, [dispatch, isSignedIn, sync]);
+}
+
+/** Call it when the user does anything, so that other devices' changes are fetched sooner. */
+export const useNoteActivity = () => useServices().sync.noteActivity;
+
+/** From 0 to 1 during a long sync, and otherwise undefined. */
+export const useSyncProgress = () => useAppSelector((state) => state.account.sync.progress);
+
+export function useSyncStatus() {
+  const { journal, parking, sync } = useServices();
+  const status = useAppSelector((state) => state.account.sync);
+  // Edits are parked only in the editor, so they are counted again on coming back from it.
+  useIsFocused();
+  return {
+    status,
+    parkedCount: parking.all().length,
+    async syncNow() {
+      await storeParked(journal, parking);
+      await sync.syncNow();
+    },
+  };
+}

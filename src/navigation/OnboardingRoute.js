@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { useAccount, useAccountActions } from '../hooks/useAccount.js';
+import { useAppNavigation } from '../hooks/useAppNavigation.js';
+import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen.js';
+
+/** Onboarding belongs to an account, so anyone else is taken Home. */
+export function OnboardingRoute() {
+  const { isSignedIn } = useAccount();
+  const { finishOnboarding } = useAccountActions();
+  const { backToTabs } = useAppNavigation();
+  useEffect(() => {
+    if (!isSignedIn) backToTabs('Home');
+  }, [backToTabs, isSignedIn]);
+  const finish = () => {
+    finishOnboarding();
+    backToTabs('Home');
+  };
+  return isSignedIn ? <OnboardingScreen onDone={finish} /> : null;
+}

@@ -1,0 +1,48 @@
+/** @import { Owner } from '../utils/server/client.js' */
+/** @import { Account } from '../utils/sync/accountSchemas.js' */
+/** @import { SyncStatus } from '../utils/sync/syncLoop.js' */
+import { createSlice } from '@reduxjs/toolkit';
+
+/** A guest has neither `owner` nor `account`. An `owner` alone means that the sign-in has expired. */
+export const NO_ACCOUNT = {
+  /** Whose journal this is. */
+  owner: /** @type {Owner | null} */ (null),
+  account: /** @type {Account | null} */ (null),
+  sync: /** @type {SyncStatus} */ ({ state: 'syncing', unsentCount: 0 }),
+  /** Entries that a sign-in took into the account, until the user has been told. */
+  adoptedCount: 0,
+  isFirstLaunch: false,
+  /** Counts the times that the journal was removed, so that the screens can start again. */
+  erasures: 0,
+};
+
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState: NO_ACCOUNT,
+  reducers: {
+    signedIn: (
+      state,
+      /** @type {{payload: {owner: Owner, account: Account, adoptedCount: number}}} */ { payload },
+    ) => ({ ...state, ...payload, sync: NO_ACCOUNT.sync }),
+    accountChanged(state, /** @type {{payload: Account}} */ { payload }) {
+      if (state.account?.id === payload.id) state.account = payload;
+    },
+    signInExpired(state) {
+      state.account = null;
+    },
+    signedOut: (state, /** @type {{payload: {isErased: boolean}}} */ { payload }) => ({
+      ...NO_ACCOUNT,
+      erasures: state.erasures + Number(payload.isErased),
+    }),
+    syncReported(state, /** @type {{payload: SyncStatus}} */ { payload }) {
+      state.sync = payload;
+      if (payload.state === 'signedOut') state.account = null;
+    },
+    adoptionSeen(state) {
+      state.adoptedCount = 0;
+    },
+  },
+});
+
+export const { signedIn, accountChanged, signInExpired, signedOut, syncReported, adoptionSeen } =
+  accountSlice.actions;

@@ -1,0 +1,76 @@
+// Signing in, and changing the account. These are plain thunks, so no password is ever in an action.
+/** @import { Proof } from '../utils/server/client.js' */
+/** @import { Thunk } from './services.js' */
+import { ServerError } from '../utils/sync/serverError.js';
+import { accountChanged, signInExpired, signedIn, syncReported } from './accountSlice.js';
+import { journalChanged } from './outsideChangesSlice.js';
+import { reloadSettings } from './settingsSlice.js';
+
+/** For a `catch`: notes a sign-in that has ended, and passes the error on. @param {Parameters<Thunk>[0]} dispatch */
+export const noticingExpiry = (dispatch) => (/** @type {unknown} */ error) => {
+  if (error instanceof ServerError && error.kind === 'signedOut') dispatch(signInExpired());
+  throw error;
+};
+
+/** @type {(server: string, credentials: {email: string} & Proof) => Thunk<Promise<void>>} */
+export const signIn =
+  (server, credentials) =>
+  async (dispatch, _getState, { client, journal }) => {
+    const account = await client.signIn(server, credentials);
+    const owner = { server, email: account.email, accountId: account.id };
+    // A kill before this commits leaves tokens that match no journal, which are never used.
+    const { entryCount } = await journal.adopt(owner).catch(async (error) => {
+      await client.signOut();
+      throw error;
+    });
+    dispatch(signedIn({ owner, account, adoptedCount: entryCount }));
+  };
+
+/** @type {() => Thunk} */
+export const startSync =
+  () =>
+  (dispatch, _getState, { sync }) =>
+    sync.start({
+      onStatus: (status) => dispatch(syncReported(status)),
+      onChanged() {
+        dispatch(journalChanged());
+        dispatch(reloadSettings());
+      },
+    });
+
+/**
+ * Learns what another device changed, and tells the server of an onboarding that ended offline.
+ * @type {() => Thunk<Promise<void>>}
+ */
+export const refreshAccount =
+  () =>
+  async (dispatch, getState, { client }) => {
+    const isOnboarded = () => getState().account.account?.isOnboarded;
+    try {
+      let account = await client.readAccount();
+      if (isOnboarded() && !account.isOnboarded)
+        account = await client.changeAccount({ isOnboarded: true });
+      dispatch(accountChanged(account));
+    } catch {
+      // Sync reports the same trouble, and the next start tries again.
+    }
+  };
+
+/** @type {() => Thunk<Promise<void>>} */
+export const finishOnboarding =
+  () =>
+  async (dispatch, getState, { client }) => {
+    const account = { ...getState().account.account, isOnboarded: true };
+    dispatch(accountChanged(account));
+    await Promise.allSettled([
+      client.rememberAccount(account),
+      client.changeAccount({ isOnboarded: true }),
+    ]);
+  };
+
+/** @type {(change: {newPassword?: string} & Proof) => Thunk<Promise<void>>} */
+export const changePassword =
+  (change) =>
+  async (dispatch, _getState, { client }) => {
+    dispatch(accountChanged(await client.changeAccount(change).catch(noticingExpiry(dispatch))));
+  };

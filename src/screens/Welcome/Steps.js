@@ -1,0 +1,51 @@
+/** @import { SignInForm } from './useSignInForm.js' */
+import { useRef } from 'react';
+import { CodeField, EmailField, PasswordField } from '../../components/AccountFields.js';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { Problem } from '../../components/Field.js';
+
+/** @param {SignInForm} props */
+export function PasswordStep({ form, problem, signIn, requestCode }) {
+  const password = useRef(/** @type {import('react-native').TextInput | null} */ (null));
+  return (
+    <>
+      <EmailField
+        {...form.field('email')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onSubmitEditing={() => password.current?.focus()}
+      />
+      <PasswordField
+        {...form.field('password')}
+        ref={password}
+        enterKeyHint="go"
+        onSubmitEditing={signIn}
+      />
+      <Problem>{problem}</Problem>
+      <Button kind="primary" label="Sign in" disabled={form.isBusy} onPress={signIn} />
+      <AppText variant="detail" tone="muted">
+        New here, or forgot your password? A code is all you need.
+      </AppText>
+      <Button label="Email me a code" disabled={form.isBusy} onPress={requestCode} />
+    </>
+  );
+}
+
+/** @param {SignInForm & {sent: NonNullable<SignInForm['sent']>}} props */
+export const CodeStep = ({ form, sent, problem, signIn, requestCode, changeEmail }) => (
+  <>
+    <CodeField {...form.field('code')} sent={sent} onSubmitEditing={signIn} />
+    <PasswordField {...form.field('password')} isNew enterKeyHint="go" onSubmitEditing={signIn} />
+    <AppText variant="detail" tone="muted">
+      {form.values.password
+        ? 'This becomes your password, in place of any you had. Clear it to use the code alone.'
+        : 'A password is optional. Type one to set it, or to replace one you forgot.'}
+    </AppText>
+    <Problem>{problem}</Problem>
+    <Button kind="primary" label="Sign in" disabled={form.isBusy} onPress={signIn} />
+    <Button label="Send a new code" disabled={form.isBusy} onPress={requestCode} />
+    <Button kind="plain" label="Use another email" disabled={form.isBusy} onPress={changeEmail} />
+  </>
+);

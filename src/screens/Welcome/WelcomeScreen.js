@@ -1,0 +1,100 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { Screen } from '../../components/Screen.js';
+import { SignOutSheet } from '../../components/SignOutSheet.js';
+import { BibleIcon } from '../../components/icons.js';
+import { AboveKeyboard } from '../../components/keyboard';
+import { useTheme } from '../../components/theme.js';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useAppNavigation } from '../../hooks/useAppNavigation.js';
+import { useRecentEntries } from '../../hooks/useEntries.js';
+import { SPACE } from '../../utils/theme/tokens.js';
+import { ServerChoice } from './ServerChoice.js';
+import { CodeStep, PasswordStep } from './Steps.js';
+import { useSignInForm } from './useSignInForm.js';
+
+const FORM_WIDTH = 440;
+
+function Heading() {
+  const { colors } = useTheme();
+  const { isExpired } = useAccount();
+  const { entries } = useRecentEntries();
+  let detail =
+    'Sermon notes, the Bible and your prayers. Sign in to have them on all your devices.';
+  if (entries?.length)
+    detail = 'The notes on this device will be added to the account you sign in to.';
+  if (isExpired)
+    detail = 'Your sign-in has ended. Your journal is still here, and will sync once you sign in.';
+  return (
+    <View style={styles.heading}>
+      <BibleIcon aria-hidden size={40} strokeWidth={1.4} color={colors.accent} />
+      <AppText role="heading" aria-level={1} variant="display">
+        Sermon Notes Journal
+      </AppText>
+      <AppText tone="muted">{detail}</AppText>
+    </View>
+  );
+}
+
+export function WelcomeScreen() {
+  const { bottom } = useSafeAreaInsets();
+  const { account, isExpired } = useAccount();
+  const { backToTabs, openOnboarding } = useAppNavigation();
+  const signInForm = useSignInForm();
+  const { form, sent, canChooseServer, signOutQuestion } = signInForm;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (account?.isOnboarded) backToTabs('Home');
+      else if (account) openOnboarding();
+    }, [account, backToTabs, openOnboarding]),
+  );
+
+  return (
+    <AboveKeyboard style={styles.frame}>
+      <Screen>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.page, { paddingBottom: bottom + SPACE.gutter }]}
+        >
+          <Heading />
+          {sent ? <CodeStep {...signInForm} sent={sent} /> : <PasswordStep {...signInForm} />}
+          <View style={styles.ways}>
+            {canChooseServer && !sent && <ServerChoice {...form.field('server')} />}
+            <Button
+              kind="plain"
+              label={isExpired ? 'Not now' : 'Continue without an account'}
+              disabled={form.isBusy}
+              onPress={backToTabs}
+            />
+          </View>
+        </ScrollView>
+        {signOutQuestion && (
+          <SignOutSheet
+            {...signOutQuestion}
+            reason="This device holds another account’s journal, so that account must sign out first."
+          />
+        )}
+      </Screen>
+    </AboveKeyboard>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  page: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: FORM_WIDTH,
+    padding: SPACE.gutter,
+    gap: SPACE.lg,
+  },
+  heading: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+  ways: { gap: SPACE.xs },
+});

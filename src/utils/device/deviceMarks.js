@@ -1,0 +1,20 @@
+// Yes-or-no facts about this device, kept outside the journal so that they outlast its damage or removal.
+import BlobUtil from 'react-native-blob-util';
+
+const { fs } = BlobUtil;
+
+/** @param {string} name */
+function mark(name) {
+  const path = `${fs.dirs.DocumentDir}/${name}`;
+  return {
+    isSet: () => fs.exists(path),
+    async set() {
+      await fs.writeFile(path, '', 'utf8');
+    },
+    clear: () => fs.unlink(path),
+  };
+}
+
+export const damageMark = mark('journal-damaged');
+export const launchMark = mark('launched');
+export const invitationMark = mark('invitation-dismissed');

@@ -1,0 +1,21 @@
+import NetInfo from '@react-native-community/netinfo';
+
+/** The server that a build offers. Set this before a release. */
+export const DEFAULT_SERVER = 'http://localhost:4316';
+export const canChooseServer = /** @type {boolean} */ (true);
+
+// Otherwise it asks Google, again and again, whether the internet is there.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** @type {(listener: () => void) => () => void} */
+export const onReconnect = (listener) => {
+  let wasOffline = false;
+  return NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected && wasOffline) listener();
+    wasOffline = isConnected === false;
+  });
+};
+
+/** Also calls back with how things stand now. @type {(listener: (isOffline: boolean) => void) => () => void} */
+export const watchOffline = (listener) =>
+  NetInfo.addEventListener(({ isConnected }) => listener(isConnected === false));

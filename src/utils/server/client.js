@@ -1,0 +1,160 @@
+// The app's one client of the backend. Tokens go from the server to the vault, and no further.
+/** @import { Account, Tokens } from '../sync/accountSchemas.js' */
+/** @import { RequestOptions } from './request.js' */
+import { ServerError } from '../sync/serverError.js';
+import { request } from './request.js';
+
+/**
+ * @typedef {import('../db/sync/ownership.js').Owner} Owner
+ * @typedef {{password?: string, code?: string}} Proof
+ * @typedef {{server: string, account: Account, tokens: Tokens}} Session
+ * @typedef {object} Vault Holds one secret text.
+ * @property {() => Promise<string | null>} read
+ * @property {(text: string) => Promise<void>} write
+ * @property {() => Promise<void>} clear
+ * @typedef {ReturnType<typeof createClient>} Client
+ */
+
+// A page of a first sync, on a slow connection.
+const SYNC_TIMEOUT_MS = 120000;
+
+/** @type {(error: unknown, kind: ServerError['kind']) => boolean} */
+const isKind = (error, kind) => error instanceof ServerError && error.kind === kind;
+const signedOut = () => new ServerError('signedOut', 'Your sign-in has ended. Sign in again.');
+
+/** @param {Vault} vault */
+export function createClient(vault) {
+  /** @type {Session | undefined} */
+  let session;
+  /** @type {Promise<void> | undefined} */
+  let refreshing;
+  /** @type {Promise<unknown>} */
+  let lastVaultWork = Promise.resolve();
+
+  /** So that a slow write cannot land after the clearing that followed it. @param {() => Promise<void>} work */
+  function inTurn(work) {
+    const result = lastVaultWork.then(work);
+    lastVaultWork = result.catch(() => {});
+    return result;
+  }
+
+  /** Stores a change, and only then uses it. @type {(held: Session, change: Partial<Session>) => Promise<void>} */
+  const update = (held, change) =>
+    inTurn(async () => {
+      if (held !== session) return;
+      await vault.write(JSON.stringify({ ...held, ...change }));
+      Object.assign(held, change);
+    });
+
+  function forget() {
+    session = undefined;
+    // What cannot be cleared now matches no journal, or no sign-in on the server, at the next start.
+    return inTurn(vault.clear).catch(() => {});
+  }
+
+  /** @param {Session} held */
+  async function refresh(held) {
+    try {
+      const { accessToken, refreshToken } = await request(held.server, 'POST /auth/refresh', {
+        body: { refreshToken: held.tokens.refreshToken },
+      });
+      await update(held, { tokens: { accessToken, refreshToken } });
+    } catch (error) {
+      if (!isKind(error, 'signedOut') && !isKind(error, 'refused')) throw error;
+      if (held === session) await forget();
+      throw signedOut();
+    }
+  }
+
+  /** @type {(route: Parameters<typeof request>[1], options?: RequestOptions) => Promise<any>} */
+  async function authorized(route, options) {
+    const held = session;
+    if (!held) throw signedOut();
+    const send = () => {
+      if (held !== session) throw signedOut();
+      return request(held.server, route, { ...options, token: held.tokens.accessToken });
+    };
+    const tried = held.tokens;
+    try {
+      return await send();
+    } catch (error) {
+      if (!isKind(error, 'signedOut') || held !== session) throw error;
+    }
+    // Another request may have refreshed while this one was on its way.
+    if (held.tokens === tried)
+      await (refreshing ??= refresh(held).finally(() => (refreshing = undefined)));
+    return send();
+  }
+
+  /** @type {(route: 'GET /me' | 'PUT /me', body?: object) => Promise<Account>} */
+  async function exchangeAccount(route, body) {
+    const held = session;
+    const account = await authorized(route, { body });
+    if (held) await update(held, { account });
+    return account;
+  }
+
+  return {
+    /**
+     * Takes up the stored sign-in if it is this journal's, without the network.
+     * @param {Owner | null} owner
+     * @returns {Promise<Account | null>}
+     */
+    async resume(owner) {
+      if (!owner) {
+        // An iPhone's keychain outlives the app, and a kill can come halfway through signing out.
+        forget();
+        return null;
+      }
+      /** @type {Session | null} */
+      const stored = await vault
+        .read()
+        .then((text) => JSON.parse(text ?? 'null'))
+        .catch(() => null);
+      if (stored?.server !== owner.server || stored.account?.id !== owner.accountId) return null;
+      session = stored;
+      return stored.account;
+    },
+
+    /** @type {(server: string, email: string) => Promise<{delivery: 'mail' | 'terminal'}>} */
+    requestCode: (server, email) => request(server, 'POST /auth/code', { body: { email } }),
+
+    /**
+     * @param {string} server
+     * @param {{email: string} & Proof} body With a code, the password becomes the account's.
+     * @returns {Promise<Account>}
+     */
+    async signIn(server, body) {
+      const route = body.code ? 'POST /auth/verify' : 'POST /auth/login';
+      const { account, accessToken, refreshToken } = await request(server, route, { body });
+      const started = { server, account, tokens: { accessToken, refreshToken } };
+      await inTurn(() => vault.write(JSON.stringify(started)));
+      session = started;
+      return account;
+    },
+
+    /** Never waits for the server, or fails. */
+    signOut() {
+      if (session) {
+        const body = { refreshToken: session.tokens.refreshToken };
+        request(session.server, 'POST /auth/logout', { body }).catch(() => {});
+      }
+      return forget();
+    },
+
+    readAccount: () => exchangeAccount('GET /me'),
+    /** @param {{isOnboarded?: true, newPassword?: string} & Proof} change */
+    changeAccount: (change) => exchangeAccount('PUT /me', change),
+    /** Remembers what the server has yet to be told. @param {Account} account */
+    rememberAccount: async (account) => session && update(session, { account }),
+
+    /** @param {Proof} proof */
+    async deleteAccount(proof) {
+      await authorized('DELETE /me', { body: proof });
+      await forget();
+    },
+
+    /** @type {(body: unknown, signal?: AbortSignal) => Promise<any>} */
+    sync: (body, signal) => authorized('POST /sync', { body, signal, timeoutMs: SYNC_TIMEOUT_MS }),
+  };
+}

@@ -1,0 +1,55 @@
+import { createSyncLoop } from '../sync/syncLoop.js';
+
+/** @typedef {Parameters<typeof createSyncLoop>[0]} LoopOptions */
+
+/**
+ * Keeps at most one sync loop, and tells it what the device is doing.
+ * @param {object} options
+ * @param {LoopOptions['journal']} options.journal
+ * @param {import('./client.js').Client} options.client
+ * @param {Pick<typeof import('../device/lifecycle.js'), 'onBackground' | 'onForeground'>} options.lifecycle
+ * @param {(listener: () => void) => () => void} options.onReconnect
+ */
+export function createSyncRunner({ journal, client, lifecycle, onReconnect }) {
+  /** @type {{loop: ReturnType<typeof createSyncLoop>, releases: (() => void)[]} | undefined} */
+  let running;
+  /** @type {Promise<unknown>} */
+  let stopping = Promise.resolve();
+
+  /** Resolves once nothing more will be written to the journal. */
+  function stop() {
+    if (running) {
+      stopping = Promise.all([stopping, running.loop.stop()]);
+      running.releases.forEach((release) => release());
+      running = undefined;
+    }
+    return stopping;
+  }
+
+  return {
+    /** @param {Pick<LoopOptions, 'onStatus' | 'onChanged'>} listeners */
+    start({ onStatus, onChanged }) {
+      stop();
+      const requests = new AbortController();
+      const loop = createSyncLoop({
+        journal,
+        send: (body) => client.sync(body, requests.signal),
+        onStatus,
+        onChanged,
+      });
+      running = {
+        loop,
+        releases: [
+          // Otherwise signing out would wait for a request that hangs.
+          () => requests.abort(),
+          lifecycle.onBackground(() => loop.setInFront(false)),
+          lifecycle.onForeground(() => loop.setInFront(true)),
+          onReconnect(() => loop.syncNow()),
+        ],
+      };
+    },
+    stop,
+    syncNow: async () => (await running?.loop.syncNow()) ?? false,
+    noteActivity: () => running?.loop.noteActivity(),
+  };
+}
