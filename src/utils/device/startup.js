@@ -42,8 +42,10 @@ async function takeFirstLaunch(journal) {
  */
 export async function startUp(onStep) {
   const drivers = await openStorage(onStep);
-  const journal = await openRememberingDamage(drivers.journal);
-  const parking = await openParking();
+  const [journal, parking] = await Promise.all([
+    openRememberingDamage(drivers.journal),
+    openParking(),
+  ]);
   await storeParked(journal, parking);
   const client = createClient(vault);
   const owner = await journal.readOwner();
