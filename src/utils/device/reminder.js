@@ -118,7 +118,7 @@ export function openReminder() {
     /** The system asks the user, unless they have already given their answer. */
     askPermission: () => update(() => notifee.requestPermission({ badge: false, carPlay: false })),
     /** The library's own call does nothing on iOS. */
-    openSystemSettings: () =>
+    openSystemSettings: async () =>
       Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
   };
 }

@@ -1,0 +1,112 @@
+import { SIZES, expectAccessible } from './access.js';
+import { enterCode, newEmail, signIn, signUp, syncNow, test } from './account.js';
+import { button, download, expect, field, openTab, press, text } from './app.js';
+
+const reminderTime = (page) => page.getByLabel('Reminder time').filter({ visible: true });
+const expectChosen = (page, name) =>
+  expect(button(page, name)).toHaveAttribute('aria-pressed', 'true');
+
+async function reachOnboarding(page, server) {
+  const email = newEmail();
+  await page.goto('/welcome');
+  await field(page, 'Email').fill(email);
+  await enterCode(page, server, email);
+  await press(page, 'Sign in');
+  await expect(page).toHaveURL('/onboarding');
+  return email;
+}
+
+test('the three choices reach Settings, and another device that is not asked again', async ({
+  page,
+  server,
+  newDevice,
+}) => {
+  const email = await reachOnboarding(page, server);
+  await press(page, 'Hope', 'Psalms', 'KJV', 'On');
+  await reminderTime(page).fill('21:30');
+  await press(page, 'Done');
+  await syncNow(page);
+
+  const other = await newDevice();
+  await other.goto('/welcome');
+  await field(other, 'Email').fill(email);
+  await enterCode(other, server, email);
+  await press(other, 'Sign in');
+  await syncNow(other);
+  for (const device of [page, other]) {
+    for (const name of ['Hope', 'Psalms', 'KJV', 'On']) await expectChosen(device, name);
+    await expect(button(device, 'Grace')).toHaveAttribute('aria-pressed', 'false');
+    await expect(reminderTime(device)).toHaveValue('21:30');
+  }
+
+  await reminderTime(other).fill('06:05');
+  await syncNow(other);
+  await syncNow(page);
+  await expect(reminderTime(page)).toHaveValue('06:05');
+});
+
+test('skipping sets nothing, and is not asked again', async ({ page, server }) => {
+  await signUp(page, server);
+  await page.reload();
+  await openTab(page, 'Settings');
+  for (const name of ['WEB', 'Off']) await expectChosen(page, name);
+  await expect(reminderTime(page)).toHaveCount(0);
+});
+
+test('a browser says that it cannot remind, and offers a calendar file at the typed time', async ({
+  page,
+  server,
+}) => {
+  await reachOnboarding(page, server);
+  await press(page, 'On');
+  await expect(text(page, /A browser cannot schedule a reminder/)).toBeVisible();
+  await reminderTime(page).pressSequentially('0945P');
+  // A time that is left unfinished gives way to the last whole one.
+  await page.keyboard.press('Backspace');
+  await expect(reminderTime(page)).toHaveValue('');
+  await reminderTime(page).blur();
+  await expect(reminderTime(page)).toHaveValue('21:45');
+
+  const file = String(await download(page, 'Add to calendar'));
+  expect(file).toMatch(/\r\nDTSTART:\d{8}T214500\r\n/);
+  expect(file).toContain(`\r\nURL:${server.address}\r\n`);
+});
+
+test('devices in two time zones come to rest', async ({ browser, baseURL, server }) => {
+  const [tokyo, lima] = await Promise.all(
+    ['Asia/Tokyo', 'America/Lima'].map((timezoneId) => browser.newPage({ baseURL, timezoneId })),
+  );
+  const sent = [];
+  for (const device of [tokyo, lima]) {
+    device.on('request', (request) =>
+      sent.push(...(request.postData()?.match(/Tokyo|Lima/g) ?? [])),
+    );
+  }
+  await signIn(lima, await signUp(tokyo, server));
+  for (const device of [tokyo, lima, tokyo]) await syncNow(device);
+  expect(sent).toContain('Tokyo');
+  sent.length = 0;
+  for (const device of [lima, tokyo, lima]) await syncNow(device);
+  expect(sent).toEqual([]);
+  await Promise.all([tokyo.close(), lima.close()]);
+});
+
+for (const colorScheme of ['light', 'dark']) {
+  for (const { name, width, height, fontSize } of SIZES) {
+    test(`Onboarding is accessible: ${colorScheme}, ${name}`, async ({ page, server }) => {
+      const check = (screen) => expectAccessible(page, `${colorScheme}-${width}-${screen}`);
+      await page.emulateMedia({ colorScheme });
+      await page.setViewportSize({ width, height });
+      await reachOnboarding(page, server);
+      await page.addStyleTag({ content: `html { font-size: ${fontSize} }` });
+      await check('onboarding');
+      await press(page, 'Grace', 'Hope', 'On');
+      await button(page, 'Add to calendar').scrollIntoViewIfNeeded();
+      await check('reminder');
+      await press(page, 'Done');
+      await openTab(page, 'Settings');
+      await button(page, 'Add to calendar').scrollIntoViewIfNeeded();
+      await check('preferences');
+    });
+  }
+}
