@@ -8,9 +8,6 @@ import App from './App.js';
 import { listenInBackground } from './src/utils/device/reminder.js';
 import { notifications } from './test/notifyKitStandIn.js';
 
-const parkedCopies = () =>
-  fs.readdirSync(`${BlobUtil.fs.dirs.DocumentDir}/parked`).filter((name) => name.endsWith('.json'));
-
 configure({ asyncUtilTimeout: 10000 });
 beforeAll(() => {
   listenInBackground();
@@ -23,8 +20,12 @@ beforeAll(() => {
   Linking.emit = (_type, event) => listeners.forEach((listener) => listener(event));
 });
 afterAll(async () => {
-  // The app tidies its parked copy of the note after the editor has gone.
-  await waitFor(() => expect(parkedCopies()).toEqual([]));
+  // The app is still filling its reserve of disk space, and tidying its parked copy of the note.
+  const parked = `${BlobUtil.fs.dirs.DocumentDir}/parked`;
+  await waitFor(() => {
+    expect(fs.statSync(`${parked}/reserve-7`).size).toBeGreaterThan(0);
+    expect(fs.readdirSync(parked).filter((name) => name.endsWith('.json'))).toEqual([]);
+  });
   fs.rmSync(IOS_LIBRARY_PATH, { recursive: true });
 });
 
