@@ -361,7 +361,10 @@ const TOUR = {
 
 for (const colorScheme of ['light', 'dark']) {
   for (const { name, width, height, fontSize } of SIZES) {
-    test(`every account screen is accessible: ${colorScheme}, ${name}`, async ({ page, server }) => {
+    test(`every account screen is accessible: ${colorScheme}, ${name}`, async ({
+      page,
+      server,
+    }) => {
       test.slow();
       const enlarge = () => page.addStyleTag({ content: `html { font-size: ${fontSize} }` });
       await page.emulateMedia({ colorScheme });
@@ -374,7 +377,12 @@ for (const colorScheme of ['light', 'dark']) {
         await page.screenshot({
           path: `test-results/screens/${colorScheme}-${width}-${screen}.png`,
         });
-        expect.soft(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`), screen).toEqual([]);
+        expect
+          .soft(
+            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+            screen,
+          )
+          .toEqual([]);
         expect.soft(await layoutFaults(page), screen).toEqual([]);
       }
     });

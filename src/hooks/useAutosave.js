@@ -44,6 +44,10 @@ export function useAutosave(form, opened, scanner, setFields) {
         ).unwrap();
         unlisted.current = { isDiscarded: edit.isEmptied && Boolean(saved.draft?.deletedAt) };
         setIsStored(saved.draft?.deletedAt === null);
+        if (saved.draft?.deletedAt && !edit.isEmptied && !edit.base?.deletedAt)
+          notify({
+            message: 'This note was deleted on another device. Typing in it brings it back.',
+          });
         if (saved.copyId)
           notify({
             message:

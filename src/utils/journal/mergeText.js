@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual.js';
 import { diff3Merge } from 'node-diff3';
 
 // Past this many pairs of equal words, a diff takes seconds.
@@ -35,8 +36,22 @@ function trimCommonEnds(lists) {
 export const continuation = (one, other) =>
   one.startsWith(other) ? one : other.startsWith(one) ? other : undefined;
 
-/** @type {(mine: string, theirs: string) => string} */
-const bothOf = (mine, theirs) => continuation(mine, theirs) ?? mine + theirs;
+/** `side` with `other` in place of the old words, if it only added before or after them. @type {(side: string[], old: string[], other: string[]) => string[] | undefined} */
+const beside = (side, old, other) => {
+  if (old.length === 0) return undefined;
+  if (isEqual(side.slice(0, old.length), old)) return [...other, ...side.slice(old.length)];
+  return isEqual(side.slice(-old.length), old)
+    ? [...side.slice(0, -old.length), ...other]
+    : undefined;
+};
+
+/** @param {{a: string[], o: string[], b: string[]}} conflict Mine, the base and theirs. */
+function bothOf({ a, o, b }) {
+  const [mine, theirs] = [a.join(''), b.join('')];
+  // Words that carry a line on come before a new line.
+  const inOrder = mine[0] === '\n' && theirs[0] !== '\n' ? theirs + mine : mine + theirs;
+  return continuation(mine, theirs) ?? (beside(a, o, b) ?? beside(b, o, a))?.join('') ?? inOrder;
+}
 
 /**
  * Merges by words. Where both sides changed one place, both texts stay.
@@ -53,9 +68,7 @@ export function mergeText(base, mine, theirs) {
   if (pairs > MOST_PAIRS) return undefined;
 
   const middle = diff3Merge(sides[0], old, sides[1])
-    .map(({ ok, conflict }) =>
-      conflict ? bothOf(conflict.a.join(''), conflict.b.join('')) : ok.join(''),
-    )
+    .map(({ ok, conflict }) => (conflict ? bothOf(conflict) : ok.join('')))
     .join('');
 
   const kept = new Set(middle.split(/\s+/));
