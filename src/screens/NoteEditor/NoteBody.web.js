@@ -1,4 +1,4 @@
-import { memo, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { memo, useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { TextInput } from 'react-native';
 import caretPosition from 'textarea-caret';
 import { useBodyInputProps } from './bodyInput.js';
@@ -11,6 +11,24 @@ function revealCursor(field) {
       ? { top: field.scrollHeight, height: 0 }
       : caretPosition(field, field.selectionEnd);
   field.scrollTop = Math.max(field.scrollTop, top + height - field.clientHeight);
+}
+
+/**
+ * Stops a refused paste, in any field, before the browser spends seconds laying it out.
+ * @param {(text: string) => boolean} accepts
+ */
+function refuseEarly(accepts) {
+  /** @param {InputEvent} event */
+  const guard = (event) => {
+    if (!event.data) return;
+    const { value, selectionStart, selectionEnd } = /** @type {HTMLTextAreaElement} */ (
+      event.target
+    );
+    if (!accepts(value.slice(0, selectionStart) + event.data + value.slice(selectionEnd)))
+      event.preventDefault();
+  };
+  document.addEventListener('beforeinput', guard);
+  return () => document.removeEventListener('beforeinput', guard);
 }
 
 // React never holds the text: writing 50,000 characters back on each key would cost a frame.
@@ -31,20 +49,7 @@ export const NoteBody = memo(
       field.focus();
       return () => observer.disconnect();
     }, [initialText]);
-    // Before the browser spends seconds laying out a text that will be refused.
-    useLayoutEffect(() => {
-      /** @type {HTMLTextAreaElement} */
-      const field = input.current;
-      /** @param {InputEvent} event */
-      const guard = (event) => {
-        if (!event.data) return;
-        const { value, selectionStart, selectionEnd } = field;
-        if (!accepts(value.slice(0, selectionStart) + event.data + value.slice(selectionEnd)))
-          event.preventDefault();
-      };
-      field.addEventListener('beforeinput', guard);
-      return () => field.removeEventListener('beforeinput', guard);
-    }, [accepts]);
+    useEffect(() => refuseEarly(accepts), [accepts]);
     useImperativeHandle(ref, () => ({
       focus: () => input.current.focus({ preventScroll: true }),
       insert(at, text) {

@@ -46,7 +46,8 @@ export const journalRestore = (db) => ({
     const counts = { added: 0, broughtBack: 0, updated: 0, unchanged: 0, copied: 0 };
     const steps = inSteps(backup.entries, (entry) => entry.body.length);
     for (let done = 0; done < steps.length;) {
-      const end = Math.min(steps.length, done + STEPS_PER_COMMIT);
+      // Sooner at first, so that a disk with little room still keeps something.
+      const end = Math.min(steps.length, done + Math.min(done + 1, STEPS_PER_COMMIT));
       await db.transaction(async (connection) => {
         do {
           for (const outcome of await restoreEntries(connection, steps[done])) counts[outcome] += 1;
