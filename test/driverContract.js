@@ -9,6 +9,7 @@ import { opSqliteDriver } from '../src/utils/db/drivers/opSqlite.js';
 import { wasmSqliteDriver } from '../src/utils/db/drivers/wasmSqlite.js';
 import { openJournal } from '../src/utils/db/journal.js';
 import { blankDraft } from '../src/utils/journal/entry.js';
+import { fromOsis } from '../src/utils/scripture/passage.js';
 import { opSqliteStandIn } from './opSqliteStandIn.js';
 
 const wasm = await sqlite3InitModule();
@@ -57,6 +58,37 @@ for (const [name, driver] of Object.entries(DRIVERS)) {
       await assert.rejects(failing, /changed my mind/);
       await other;
       assert.deepEqual(await stored(), [2]);
+    });
+
+    it('keeps the base of an unsent edit, and merges against it', async () => {
+      const journal = await openJournal(driver());
+      await journal.adopt({ server: 'test', email: 'one@example.org', accountId: 'a' });
+      const answer = async (page) => {
+        const request = await journal.prepareSync();
+        await journal.applySync(request, {
+          results: [],
+          records: [],
+          cursor: 0,
+          head: 0,
+          remaining: 0,
+          ...page,
+        });
+        return request.records[0];
+      };
+      const draft = { ...blankDraft('study', fromOsis('Ps.23', 'KJV')), body: 'one', tags: ['a'] };
+      await answer({});
+      await journal.saveDraft({ draft });
+      const sent = await answer({ results: [{ status: 'stored', revision: 1 }] });
+      await journal.saveDraft({ draft: { ...draft, body: 'one two' } });
+      const fields = { ...sent.fields, body: 'zero\none', tags: [], links: [] };
+      await answer({
+        records: [{ ...sent, revision: 2, versions: { ...sent.versions, other: 1 }, fields }],
+      });
+      const { body, tags, links } = await journal.readDraft(draft.id);
+      assert.deepEqual([body, tags, links], ['zero\none two', [], []]);
+      await journal.purge();
+      await journal.erase();
+      assert.equal(await journal.isEmpty(), true);
     });
 
     it('runs the journal, with full-text search and foreign keys', async () => {

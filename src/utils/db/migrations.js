@@ -56,9 +56,9 @@ const OLD_ENTRY = `json_object(
   'copyOf', old.copyOf, 'type', old.type, 'title', old.title, 'sermonDate', old.sermonDate,
   'speaker', old.speaker, 'church', old.church, 'tags', json(old.tags),
   'prayerStatus', old.prayerStatus, 'answeredAt', old.answeredAt, 'body', old.body,
-  'links', (SELECT json_group_array(json_object(
+  'links', json((SELECT json_group_array(json_object(
     'translation', translation, 'first', first, 'last', last, 'source', source
-  )) FROM links WHERE entryKey = old.key)
+  )) FROM links WHERE entryKey = old.key))
 )`;
 
 /**
