@@ -19,5 +19,7 @@ export default defineConfig({
   webServer: {
     command: `node bin/sermon-notes-journal.js --port ${PORT} --data :memory:`,
     port: PORT,
+    // No mail is sent, whatever the environment names.
+    env: { SERMON_SMTP_URL: '' },
   },
 });

@@ -19,8 +19,25 @@ test('the command explains itself, and names what is wrong', ({ baseURL }) => {
 });
 
 test('the command serves the app’s pages and none of the files beside it', async ({ request }) => {
-  for (const path of ['/bible/KJV/Rom.8.28', '/..%2fpackage.json']) {
+  for (const path of ['/bible/KJV/Rom.8.28', '/..%2fpackage.json', '/100%', '/a%00']) {
     expect(await (await request.get(path)).text()).toContain('<div id="root">');
   }
   expect((await request.get('/assets/missing.js')).status()).toBe(404);
+});
+
+test('the app runs within its security policy, and its offline cache leaves the API alone', async ({
+  page,
+}) => {
+  const refusals = [];
+  page.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) refusals.push(message.text());
+  });
+  const response = await page.goto('/bible/KJV/John.3');
+  expect(response.headers()['content-security-policy']).toContain("default-src 'self'");
+  await expect(page.getByTestId('verse-1').first()).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('data-theme', 'system');
+  await expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller)).toBe(true);
+  expect(refusals).toEqual([]);
+
+  expect(await (await page.goto('/api/health')).json()).toEqual({ status: 'ok' });
 });

@@ -1,6 +1,8 @@
-// What each folder of src/ may import. Anything that is not listed here is refused.
+// What the server and each folder of src/ may import. Anything that is not listed here is refused.
+import { readFileSync } from 'node:fs';
 import boundaries from 'eslint-plugin-boundaries';
 
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 const PURE = ['editor', 'backup', 'sync', 'search', 'journal', 'scripture', 'theme'];
 
 /** Plain JavaScript, which runs on phones, in browsers and in Node. Any folder may use these. */
@@ -67,6 +69,12 @@ const FOLDERS = {
   journal: { path: 'src/utils/journal', folders: ['scripture', 'theme'] },
   scripture: { path: 'src/utils/scripture' },
   theme: { path: 'src/utils/theme' },
+  // Only what package.json installs with the command, in its `files` and `dependencies`.
+  server: {
+    path: 'server',
+    folders: ['sync', 'journal', 'scripture', 'theme'],
+    packages: Object.keys(dependencies),
+  },
 };
 
 const allowed = Object.entries(FOLDERS).map(([type, { folders = [], packages = [] }]) => ({
@@ -78,13 +86,18 @@ const allowed = Object.entries(FOLDERS).map(([type, { folders = [], packages = [
   ],
 }));
 
+const nodeForTheServer = {
+  from: { element: { type: 'server' } },
+  allow: { to: { module: { origin: 'core' } } },
+};
+
 const neverTheStore = {
   disallow: { to: { element: { type: 'redux', fileInternalPath: 'store.js' } } },
   message: 'The store is handed down, never imported.',
 };
 
 export const importRules = {
-  files: ['src/**/*.{js,jsx,mjs,cjs}'],
+  files: ['{src,server}/**/*.{js,jsx,mjs,cjs}'],
   ignores: ['**/*.test.js'],
   plugins: { boundaries },
   settings: {
@@ -104,7 +117,7 @@ export const importRules = {
         checkUnknownLocals: true,
         checkInternals: true,
         message: 'This folder may not import {{dependency.source}}. See scripts/importRules.js.',
-        policies: [...allowed, neverTheStore],
+        policies: [...allowed, nodeForTheServer, neverTheStore],
       },
     ],
   },

@@ -1,11 +1,10 @@
 import { spawnSync } from 'node:child_process';
+import { resolve } from 'node:path';
 import { Linter } from 'eslint';
 import { importRules } from './importRules.js';
 
 const brokenRules = (file, code) =>
-  new Linter()
-    .verify(code, [importRules], `${process.cwd()}/src/${file}`)
-    .map(({ ruleId }) => ruleId);
+  new Linter().verify(code, [importRules], resolve('src', file)).map(({ ruleId }) => ruleId);
 
 test.each([
   ['navigation/a.js', '../screens/Home/HomeScreen.js'],
@@ -16,6 +15,11 @@ test.each([
   ['utils/device/a.js', './files'],
   ['utils/db/drivers/a.js', '../../journal/failure.js'],
   ['utils/journal/a.js', 'node-diff3'],
+  ['utils/server/a.js', '../sync/accountSchemas.js'],
+  ['../server/a.js', '../src/utils/sync/accountSchemas.js'],
+  ['../server/accounts/a.js', '../db/database.js'],
+  ['../server/a.js', 'fastify'],
+  ['../server/a.js', 'node:crypto'],
 ])('%s may import %s', (file, source) => {
   expect(brokenRules(file, `import '${source}';`)).toEqual([]);
 });
@@ -35,6 +39,13 @@ test.each([
   ['utils/journal/a.js', 'node:fs'],
   ['utils/db/a.js', 'react-native'],
   ['utils/theme/a.js', 'an-unlisted-package'],
+  ['utils/sync/a.js', '../../../server/limits.js'],
+  ['utils/server/a.js', '../../../server/limits.js'],
+  ['utils/server/a.js', 'node:crypto'],
+  ['../server/a.js', '../src/utils/db/database.js'],
+  ['../server/a.js', '../src/utils/editor/saveQueue.js'],
+  ['../server/a.js', '../test/server.js'],
+  ['../server/a.js', 'smtp-server'],
 ])('%s may not import %s', (file, source) => {
   for (const form of ["import '%';", "export * from '%';", "import('%');", "require('%');"]) {
     expect(brokenRules(file, form.replace('%', source))).toEqual(['boundaries/dependencies']);

@@ -8,7 +8,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { api } from './api.js';
 import { createErrorHandler } from './errors.js';
 import { BODY_LIMIT_BYTES, LIMITS, MINUTE_MS } from './limits.js';
-import { pages } from './pages.js';
+import { pages, toRoutableUrl } from './pages.js';
 
 /** @typedef {{db: Db, mailer: Mailer, now: () => number, limits: Limits}} Services */
 
@@ -31,6 +31,7 @@ export function buildApp({ db, mailer, now, log, limits = LIMITS, ...site }) {
     // Time for the largest body to arrive over a poor connection.
     requestTimeout: 5 * MINUTE_MS,
     trustProxy: site.proxies ?? false,
+    rewriteUrl: toRoutableUrl,
     frameworkErrors: handleError,
     // Its own refusal has no code. The database stays open until the last request is answered.
     return503OnClosing: false,

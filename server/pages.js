@@ -38,6 +38,16 @@ function sendAppPage({ method, url }, reply) {
   return reply.sendFile('index.html');
 }
 
+/** The router refuses a stray % before any route sees it, but the app can still open. @param {{url?: string}} request */
+export function toRoutableUrl({ url = '/' }) {
+  try {
+    decodeURIComponent(url.split('?')[0]);
+    return url;
+  } catch {
+    return /^\/(api|assets)\//.exec(url)?.[0] ?? '/';
+  }
+}
+
 /** The built web app. @type {FastifyPluginAsync<{folder: string}>} */
 export const pages = async (app, { folder }) => {
   app.addHook('onRequest', async (_request, reply) => {
@@ -46,8 +56,8 @@ export const pages = async (app, { folder }) => {
   await app.register(files, { root: folder, dotfiles: 'ignore' });
   app.setNotFoundHandler(sendAppPage);
   app.setErrorHandler((/** @type {FastifyError} */ error, request, reply) => {
-    // A path that climbs out of the folder is one more address with no file.
-    if (error.statusCode === 403) return sendAppPage(request, reply);
+    // A path that no file could have, or that climbs out of the folder.
+    if (error.statusCode === 400 || error.statusCode === 403) return sendAppPage(request, reply);
     throw error;
   });
 };

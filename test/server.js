@@ -29,6 +29,15 @@ export async function createPostgresDatabase() {
   return { name, url, drop: () => administerPostgres(`drop database ${name} with (force)`) };
 }
 
+/** Every row, by the name of its table. */
+export async function dumpTables(db) {
+  const tables = {};
+  for (const { name } of await db.introspection.getTables()) {
+    tables[name] = await db.selectFrom(name).selectAll().execute();
+  }
+  return tables;
+}
+
 /** Calls the API at an address. Resolves to `{status, headers, body}`, whatever the status. */
 export const callerOf =
   (address) =>
@@ -66,15 +75,11 @@ export async function startServer({
   const file = data === ':memory:' ? data : join(data, 'server.sqlite');
   const db = await openDatabase(postgres ? { url: postgres.url } : { file });
   const codes = new Map();
-  const logged = [];
   const app = buildApp({
     db,
     now,
     mailer: { delivery: 'terminal', sendCode: async (email, code) => codes.set(email, code) },
-    log: (line) => {
-      logged.push(line);
-      console.error(line);
-    },
+    log: console.error,
     limits: mapValues(LIMITS, (limit, name) => ({ ...limit, max: limits[name] ?? limit.max })),
     ...options,
   });
@@ -92,7 +97,6 @@ export async function startServer({
     /** Ends with a slash, as the command's does. */
     address,
     postgres,
-    logged,
     call,
     newCode,
     lastCode: (email) => codes.get(email),

@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { test } from 'node:test';
+import { SMTPServer } from 'smtp-server';
+import { startServer } from '../../test/server.js';
+import { readConfig } from '../config.js';
+import { smtpMailer } from './mailers.js';
+
+const RUTH = 'ruth@example.org';
+const PASSWORD = 'p@ss/word';
+
+/** The server, mailing through a real SMTP server that offers no encryption. */
+async function startWithMail(t, { smtpOptions, requireTLS = false } = {}) {
+  const inbox = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onAuth: ({ username, password }, _session, done) =>
+      password === PASSWORD ? done(null, { user: username }) : done(new Error('Wrong password')),
+    async onData(stream, { envelope }, done) {
+      inbox.push({
+        to: envelope.rcptTo.map(({ address }) => address),
+        message: await text(stream),
+      });
+      done();
+    },
+    ...smtpOptions,
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  const config = readConfig([], {
+    SERMON_SMTP_URL: `smtp://notes:${encodeURIComponent(PASSWORD)}@127.0.0.1:${smtp.server.address().port}`,
+    SERMON_MAIL_FROM: 'Grace Church <notes@example.org>',
+    SERMON_PUBLIC_URL: 'https://notes.example.org',
+  });
+  const logged = [];
+  const { call, stop } = await startServer({
+    mailer: smtpMailer({ ...config.smtp, requireTLS }, config.publicUrl),
+    log: (line) => logged.push(line),
+    limits: { codesSent: 1 },
+  });
+  t.after(() => Promise.all([stop(), new Promise((done) => smtp.close(done))]));
+  const askForCode = () => call('POST', '/auth/code', { body: { email: RUTH } });
+  return { call, askForCode, inbox, logged };
+}
+
+test('a code arrives by mail, and signs its reader in', async (t) => {
+  const { call, askForCode, inbox } = await startWithMail(t);
+  assert.deepEqual((await askForCode()).body, { delivery: 'mail' });
+  const [{ to, message }] = inbox;
+  assert.deepEqual(to, [RUTH]);
+  assert.match(message, /^From: Grace Church <notes@example.org>/m);
+  assert.match(message, /https:\/\/notes.example.org/);
+  const [, code] = /Your code is (\d{6})/.exec(message);
+  assert.equal((await call('POST', '/auth/verify', { body: { email: RUTH, code } })).status, 200);
+});
+
+test('mail that is refused is reported, logged without the address, and not counted', async (t) => {
+  const onRcptTo = ({ address }, _session, done) => done(new Error(`No mailbox for ${address}`));
+  const { askForCode, logged } = await startWithMail(t, { smtpOptions: { onRcptTo } });
+  for (const { status, body } of [await askForCode(), await askForCode()]) {
+    assert.deepEqual([status, body.code], [503, 'unavailable']);
+  }
+  assert.equal(logged[0], 'POST /api/auth/code answered 503: Error EENVELOPE 550');
+});
+
+test('where encryption is required and not offered, nothing is sent', async (t) => {
+  const { askForCode, inbox } = await startWithMail(t, { requireTLS: true });
+  assert.equal((await askForCode()).status, 503);
+  assert.deepEqual(inbox, []);
+});
