@@ -9,6 +9,37 @@ jest.mock(
 jest.mock('@react-native-clipboard/clipboard', () => ({ setString: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
 
+jest.mock('react-native-keychain', () => {
+  const items = new Map();
+  return {
+    ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
+    getGenericPassword: jest.fn(async ({ service }) => items.get(service) ?? false),
+    setGenericPassword: jest.fn(async (username, password, { service }) => {
+      items.set(service, { service, username, password });
+      return { service };
+    }),
+    resetGenericPassword: jest.fn(async ({ service }) => items.delete(service) || true),
+  };
+});
+
+jest.mock('@react-native-community/netinfo', () => {
+  const listeners = new Set();
+  let state = { isConnected: true };
+  return {
+    configure: jest.fn(),
+    addEventListener(listener) {
+      listeners.add(listener);
+      listener(state);
+      return () => listeners.delete(listener);
+    },
+    /** For tests: what the system would report. */
+    setConnected(isConnected) {
+      state = { isConnected };
+      listeners.forEach((listener) => listener(state));
+    },
+  };
+});
+
 jest.mock('@op-engineering/op-sqlite', () => {
   const fs = require('node:fs');
   const folder = fs.mkdtempSync(`${require('node:os').tmpdir()}/phone-`);
@@ -54,3 +85,9 @@ Object.assign(require('@react-native/jest-preset/jest/MockNativeMethods').defaul
   getBoundingClientRect: () => ({ top: 0, height: 0 }),
   setSelection: () => {},
 });
+
+// Only the native half is replaced, so the library's own checks still run on what it is given.
+jest.mock(
+  'react-native-notify-kit/dist/NotifeeNativeModule.js',
+  () => require('./notifyKitStandIn.js').NativeModuleStandIn,
+);
