@@ -170,7 +170,8 @@ for (const database of DATABASES) {
     test('signing out ends that device only, and may be repeated', async () => {
       const [phone, laptop] = [await server.signUp(RUTH), await server.signUp(RUTH)];
       const lost = (await refresh(phone)).body;
-      for (const _ of times(2)) assert.equal((await post('logout', phone)).status, 204);
+      assert.equal((await post('logout', phone)).status, 204);
+      assert.equal((await post('logout', phone)).status, 204);
       await expectSignedOut(phone);
       await expectSignedOut(lost);
       await expectOutcome(me(laptop), 'ok');
