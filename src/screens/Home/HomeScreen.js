@@ -1,26 +1,29 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { SectionHeading } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
 import { EntryRow } from '../../components/EntryRow.js';
 import { FailureMessage, Message } from '../../components/Message.js';
 import { Gutter, Screen, ScreenTitle } from '../../components/Screen.js';
+import { useAccount } from '../../hooks/useAccount.js';
 import { useAppNavigation } from '../../hooks/useAppNavigation.js';
 import { useRecentEntries } from '../../hooks/useEntries.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatWeekday } from '../../utils/journal/dates.js';
 import { SPACE } from '../../utils/theme/tokens.js';
 import { DailyVerseCard } from './DailyVerseCard.js';
-import { StorageWarning } from './StorageWarning.js';
+import { Safekeeping } from './Safekeeping.js';
 import { WaitingNotes } from './WaitingNotes.js';
 
 export function HomeScreen() {
   const today = useToday();
   const { entries, failure, retry } = useRecentEntries();
-  const { newNote, openNote } = useAppNavigation();
+  const { newNote, openNote, openWelcome } = useAppNavigation();
+  const { owner } = useAccount();
   return (
     <Screen action={{ label: 'New sermon note', onPress: () => newNote('sermon') }}>
       <ScrollView>
         <ScreenTitle eyebrow={formatWeekday(today)}>Today</ScreenTitle>
-        {Boolean(entries?.length) && <StorageWarning />}
+        <Safekeeping hasEntries={Boolean(entries?.length)} />
         <DailyVerseCard today={today} />
         <WaitingNotes />
         <Gutter style={styles.recent}>
@@ -31,7 +34,7 @@ export function HomeScreen() {
           <Message
             title="No notes yet"
             detail="Start one below. Type a reference like Rom 8:28 and the verse appears as you write."
-          />
+          >{!owner && <Button kind="plain" label="Have an account? Sign in" onPress={openWelcome} />}</Message>
         )}
         {entries?.map((entry) => (
           <EntryRow key={entry.id} entry={entry} onOpen={openNote} />

@@ -2,6 +2,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Sheet, SheetBody } from '../../components/Sheet.js';
+import { useAppNavigation } from '../../hooks/useAppNavigation.js';
 import { useTransfer } from '../../hooks/useTransfer.js';
 
 /** @param {{onClose: () => void}} props */
@@ -13,6 +14,11 @@ export function SafekeepingSheet({ onClose }) {
     linkTo('/settings');
     backUp();
   };
+  const { openWelcome } = useAppNavigation();
+  const signIn = () => {
+    onClose();
+    openWelcome();
+  };
   return (
     <Sheet title="Keep your journal safe" onClose={onClose}>
       <SheetBody>
@@ -20,8 +26,10 @@ export function SafekeepingSheet({ onClose }) {
           This browser has not promised to keep your journal. It may clear it when space runs low,
           and Safari may after a week unused.
         </AppText>
+        <AppText>With an account, a copy is kept on the server and on all your devices.</AppText>
+        <Button label="Sign in" onPress={signIn} />
         <AppText>
-          An installed app is safer. Choose “Install” in the browser’s menu, or “Add to Home Screen”
+          Without one, an installed app is safer. Choose “Install” in the browser’s menu, or “Add to Home Screen”
           under Share.
         </AppText>
         <AppText>

@@ -7,12 +7,15 @@ import { Choice } from '../../components/Chip.js';
 import { WrappingRow } from '../../components/ControlRows.js';
 import { Field } from '../../components/Field.js';
 import { Screen, ScreenTitle } from '../../components/Screen.js';
+import { useAccount } from '../../hooks/useAccount.js';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings.js';
 import { KEEP_DELETED_DAYS } from '../../utils/journal/countdown.js';
 import { TRANSLATIONS } from '../../utils/scripture/numbering.js';
 import { SPACE, TEXT_SCALES } from '../../utils/theme/tokens.js';
 import { About } from './About.js';
+import { AccountSection, SignInSection } from './AccountSection.js';
 import { BackupSection } from './BackupSection.js';
+import { PreferencesSection } from './PreferencesSection.js';
 import { RecentlyDeleted } from './RecentlyDeleted.js';
 import { Section } from './Section.js';
 import { TransferStatus } from './TransferStatus.js';
@@ -30,12 +33,14 @@ const CHOICES = /** @type {const} */ ([
 
 export function SettingsScreen() {
   const settings = useSettings();
+  const { isSignedIn } = useAccount();
   const changeSettings = useChangeSettings();
   const [isDeletedOpen, setIsDeletedOpen] = useState(false);
   return (
     <Screen>
-      <ScrollView contentContainerStyle={styles.page}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
         <ScreenTitle>Settings</ScreenTitle>
+        <AccountSection />
         <Section title="Reading">
           {CHOICES.map(({ setting, ...choice }) => (
             <Field key={setting} label={choice.label}>
@@ -47,6 +52,7 @@ export function SettingsScreen() {
             </Field>
           ))}
         </Section>
+        {isSignedIn && <PreferencesSection />}
         <BackupSection />
         <Section title="Deleted notes">
           <AppText variant="detail" tone="muted">
@@ -56,6 +62,7 @@ export function SettingsScreen() {
             <Button label="Recently deleted" onPress={() => setIsDeletedOpen(true)} />
           </WrappingRow>
         </Section>
+        <SignInSection />
         <About />
       </ScrollView>
       <TransferStatus />

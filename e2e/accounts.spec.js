@@ -1,0 +1,382 @@
+import AxeBuilder from '@axe-core/playwright';
+import { PASSWORD, enterCode, newEmail, signIn, signUp, syncNow, test } from './account.js';
+import {
+  asFile,
+  SAMPLE_BACKUP,
+  button,
+  download,
+  expect,
+  field,
+  openTab,
+  press,
+  restore,
+  rows,
+  saved,
+  text,
+  writeNote,
+} from './app.js';
+import { layoutFaults, SIZES } from './layout.js';
+import { readFileSync } from 'node:fs';
+
+const NEW_PASSWORD = 'a light unto my path';
+const alert = (page) => page.getByRole('alert');
+const dialog = (page) => page.getByRole('dialog');
+const region = (page, name) => page.getByRole('region', { name });
+
+/** Without loading the page again, so that it works offline. Starts and ends on Home. */
+async function addNote(page, title) {
+  await press(page, 'New sermon note');
+  await field(page, 'Title').fill(title);
+  await saved(page);
+  await press(page, 'Back');
+}
+
+async function changePassword(page) {
+  await openTab(page, 'Settings');
+  await press(page, 'Change password');
+  await field(page, 'Current password').fill(PASSWORD);
+  await field(page, 'New password').fill(NEW_PASSWORD);
+  await press(page, 'Save password');
+  await text(page, /Password saved/).waitFor();
+}
+
+function apiCalls(page) {
+  const calls = [];
+  page.on('request', (request) => request.url().includes('/api/') && calls.push(request.url()));
+  return calls;
+}
+
+test('Welcome shows once, and a guest sends nothing', async ({ page }) => {
+  const calls = apiCalls(page);
+  await page.goto('/');
+  await expect(page).toHaveURL('/welcome');
+  await press(page, 'Continue without an account');
+  await expect(page).toHaveURL('/');
+  await page.reload();
+  await addNote(page, 'Mine alone');
+  await page.goto('/onboarding');
+  await expect(rows(page)).toContainText('Mine alone');
+  expect(calls).toEqual([]);
+});
+
+test('another address goes straight in, and Home invites once', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = navigator.storage.persisted = async () => true;
+  });
+  await writeNote(page, 'straight in');
+  await page.goto('/');
+  await press(page, /Sign in to keep it/);
+  await press(page, 'Continue without an account', 'Dismiss invitation');
+  await page.reload();
+  await rows(page).waitFor();
+  await expect(region(page, 'Invitation')).toBeHidden();
+});
+
+test('signing up names each mistake, adopts the journal and onboards once', async ({
+  page,
+  server,
+  newDevice,
+}) => {
+  await writeNote(page, 'written as a guest');
+  await page.goto('/welcome');
+  await text(page, /will be added to the account/).waitFor();
+  await field(page, 'Email').fill('ruth');
+  await press(page, 'Email me a code');
+  await expect(alert(page)).toContainText('Enter an email address');
+
+  await field(page, 'Email').fill(' Ruth@Example.org ');
+  await field(page, 'Password').fill('short');
+  await press(page, 'Email me a code');
+  await text(page, /ruth@example.org is printed in the terminal/).waitFor();
+  const code = await server.codeFor('ruth@example.org');
+  await field(page, 'Code').fill(code === '000000' ? '111111' : '000000');
+  await press(page, 'Sign in');
+  await expect(alert(page)).toContainText('at least 8 characters');
+  await field(page, 'Password').fill(PASSWORD);
+  await press(page, 'Sign in');
+  await expect(alert(page)).toContainText(/code/);
+  await field(page, 'Code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await page.keyboard.press('Enter');
+  await expect(page).toHaveURL('/onboarding');
+  await press(page, 'Skip');
+  await expect(region(page, 'Account notice')).toContainText('1 entry');
+  await expect(region(page, 'Storage warning')).toBeHidden();
+  await syncNow(page);
+  expect(String(await download(page, 'Back up'))).not.toMatch(/token|ruth@/i);
+
+  const other = await newDevice();
+  await signIn(other, 'ruth@example.org');
+  await expect(rows(other)).toContainText('written as a guest');
+});
+
+test('a code replaces a forgotten password, unless the one typed is cleared', async ({
+  page,
+  server,
+  newDevice,
+}) => {
+  const email = await signUp(await newDevice(), server);
+  for (const isCleared of [true, false]) {
+    await page.goto('/welcome');
+    await field(page, 'Email').fill(email);
+    await field(page, 'Password').fill(NEW_PASSWORD);
+    await press(page, 'Sign in');
+    await expect(alert(page)).toContainText(/password/);
+    await enterCode(page, server, email);
+    if (isCleared) await press(page, 'Clear password');
+    await press(page, 'Sign in');
+    await openTab(page, 'Settings');
+    await press(page, 'Sign out');
+    await text(page, /Signed out/).waitFor();
+  }
+  await signIn(page, email, NEW_PASSWORD);
+});
+
+test('with no network Welcome says to connect', async ({ page, context }) => {
+  await page.goto('/welcome');
+  await field(page, 'Email').fill(newEmail());
+  await context.setOffline(true);
+  await expect(text(page, 'Connect to sign in')).toBeVisible();
+  await press(page, 'Email me a code');
+  await expect(alert(page)).toContainText('Connect to sign in');
+  await context.setOffline(false);
+  await press(page, 'Email me a code');
+  await expect(field(page, 'Code')).toBeFocused();
+});
+
+test('signing out leaves nothing on any screen, and signing in brings it back', async ({
+  page,
+  server,
+}) => {
+  const email = await signUp(page, server);
+  await addNote(page, 'Private words');
+  await openTab(page, 'Library');
+  await field(page, 'Search').fill('Private');
+  await openTab(page, 'Bible');
+  await openTab(page, 'Settings');
+  await press(page, 'Sign out');
+  await text(page, 'No notes yet').waitFor();
+  const calls = apiCalls(page);
+  expect(await page.content()).not.toMatch(/Private|@example/);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Private|Token/);
+  await page.reload();
+  await text(page, 'No notes yet').waitFor();
+  expect(calls.filter((url) => !url.endsWith('/logout'))).toEqual([]);
+
+  await signIn(page, email);
+  await expect(rows(page)).toContainText('Private words');
+});
+
+test('signing out offline names unsent writing and offers a backup', async ({
+  page,
+  context,
+  server,
+}) => {
+  await signUp(page, server);
+  await context.setOffline(true);
+  await addNote(page, 'Written on the train');
+  await openTab(page, 'Settings');
+  await expect(text(page, /waiting to be sent/)).toBeVisible();
+  await expect(text(page, 'Synced')).toBeHidden();
+  await press(page, 'Sign out');
+  await expect(dialog(page)).toContainText('“Written on the train”');
+  await press(page, 'Cancel');
+  await context.setOffline(false);
+  await expect(text(page, 'Synced')).toBeVisible();
+
+  await context.setOffline(true);
+  await openTab(page, 'Home');
+  await addNote(page, 'In the tunnel');
+  await openTab(page, 'Settings');
+  await press(page, 'Sign out');
+  expect(String(await download(page, 'Make a backup'))).toContain('In the tunnel');
+  await press(page, 'Sign out anyway');
+  await expect(text(page, 'No notes yet')).toBeVisible();
+});
+
+test('a server that never answers holds up neither the start nor signing out', async ({
+  page,
+  context,
+  server,
+}) => {
+  await signUp(page, server);
+  await context.route('**/api/**', () => {});
+  await page.reload();
+  await addNote(page, 'Unanswered');
+  await openTab(page, 'Settings');
+  await press(page, 'Sign out', 'Sign out anyway');
+  await expect(text(page, 'No notes yet')).toBeVisible();
+});
+
+test('an ended sign-in interrupts nothing, and its writing is sent after the next', async ({
+  page,
+  server,
+  newDevice,
+}) => {
+  const other = await newDevice();
+  const email = await signUp(other, server);
+  await signIn(page, email);
+  await press(page, 'New sermon note');
+  await field(page, 'Note').fill('before');
+  const refused = page.waitForResponse('**/auth/refresh');
+  await changePassword(other);
+  await refused;
+  await page.keyboard.type(' and after');
+  await expect(field(page, 'Note')).toHaveValue('before and after');
+  await saved(page);
+  await press(page, 'Back', /Sign in again/);
+  await expect(field(page, 'Email')).toHaveValue(email);
+  await field(page, 'Password').fill(NEW_PASSWORD);
+  await press(page, 'Sign in');
+  await openTab(other, 'Home');
+  await expect(rows(other)).toContainText('before and after');
+});
+
+test('another account signs in only after the last has signed out, and gets nothing of it', async ({
+  page,
+  server,
+}) => {
+  await signUp(page, server);
+  await page.evaluate(() => localStorage.removeItem('signIn'));
+  await page.reload();
+  await addNote(page, 'The first account’s');
+  await press(page, /Sign in again/);
+  const second = newEmail();
+  await field(page, 'Email').fill(second);
+  await press(page, 'Email me a code');
+  await expect(dialog(page)).toContainText('“The first account’s”');
+  await press(page, 'Sign out anyway');
+  await expect(field(page, 'Email')).toHaveValue(second);
+  await enterCode(page, server, second);
+  await press(page, 'Sign in', 'Skip');
+  await syncNow(page);
+  await openTab(page, 'Home');
+  await expect(text(page, 'No notes yet')).toBeVisible();
+});
+
+test('an account made by a code alone sets its password by a code', async ({
+  page,
+  server,
+  newDevice,
+}) => {
+  const email = newEmail();
+  await page.goto('/welcome');
+  await field(page, 'Email').fill(email);
+  await enterCode(page, server, email);
+  await press(page, 'Sign in', 'Skip');
+  await openTab(page, 'Settings');
+  await press(page, 'Set a password');
+  await enterCode(page, server, email);
+  await field(page, 'New password').fill(PASSWORD);
+  await press(page, 'Save password');
+  await button(page, 'Change password').waitFor();
+  await syncNow(page);
+  await signIn(await newDevice(), email);
+});
+
+for (const [choice, rowCount] of [
+  ['Keep it', 1],
+  ['Remove it', 0],
+]) {
+  test(`deleting the account needs proof: ${choice}`, async ({ page, server, newDevice }) => {
+    const email = await signUp(page, server);
+    await addNote(page, 'Outlives the account');
+    await syncNow(page);
+    const other = await newDevice();
+    await signIn(other, email);
+    await rows(other).waitFor();
+
+    await press(page, 'Delete account', choice);
+    await expect(dialog(page)).toContainText('cancel it in the App Store');
+    await field(page, 'Password').fill('not the password');
+    await press(page, 'Delete my account');
+    await expect(alert(page)).toContainText(/password/);
+    await field(page, 'Password').fill(PASSWORD);
+    await press(page, 'Delete my account');
+    await text(page, /deleted\./).waitFor();
+    await page.goto('/');
+    await text(page, rowCount ? 'Outlives the account' : 'No notes yet').waitFor();
+    await expect(region(page, 'Sync paused')).toBeHidden();
+    await expect(region(other, 'Sync paused')).toBeVisible();
+    await expect(rows(other)).toHaveCount(1);
+  });
+}
+
+test('a first sync shows its progress, and a note can be written meanwhile', async ({
+  page,
+  context,
+  server,
+}) => {
+  const backup = JSON.parse(readFileSync(SAMPLE_BACKUP));
+  const entries = Array.from({ length: 1200 }, (_, index) => ({
+    ...backup.entries[0],
+    id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
+  }));
+  await restore(page, asFile(JSON.stringify({ ...backup, entries })));
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  let requestCount = 0;
+  await context.route('**/api/sync', async (route) => {
+    if (++requestCount > 1) await held;
+    await route.continue();
+  });
+  await signUp(page, server);
+  const progress = page.getByRole('progressbar', { name: 'Syncing your journal' });
+  await expect(progress).toBeVisible();
+  await page.screenshot({ path: 'test-results/screens/first-sync.png' });
+  await addNote(page, 'Meanwhile');
+  release();
+  await expect(progress).toBeHidden({ timeout: 60000 });
+  await syncNow(page);
+});
+
+const LONG_EMAIL = 'mephibosheth.son.of.jonathan@lodebar.example.org';
+
+/** Every screen and sheet of an account, each reached from the one before. */
+const TOUR = {
+  welcome: (page) => field(page, 'Email').waitFor(),
+  welcomeProblems: (page) => press(page, 'Sign in'),
+  code: async (page, server) => {
+    await field(page, 'Email').fill(LONG_EMAIL);
+    await field(page, 'Password').fill(PASSWORD);
+    await enterCode(page, server, LONG_EMAIL);
+  },
+  onboarding: (page) => press(page, 'Sign in').then(() => button(page, 'Skip').waitFor()),
+  account: (page) => press(page, 'Skip').then(() => syncNow(page)),
+  signInSection: (page) => button(page, 'Delete account').scrollIntoViewIfNeeded(),
+  password: (page) =>
+    press(page, 'Change password').then(() => field(page, 'New password').fill('new')),
+  deleteAccount: (page) => press(page, 'Close', 'Delete account'),
+  paused: async (page, _server, enlarge) => {
+    await page.evaluate(() => localStorage.removeItem('signIn'));
+    await page.goto('/');
+    await enlarge();
+    await addNote(page, 'Not yet sent');
+  },
+  signOut: async (page) => {
+    await openTab(page, 'Settings');
+    await press(page, 'Sign out');
+    await dialog(page).waitFor();
+  },
+};
+
+for (const colorScheme of ['light', 'dark']) {
+  for (const { name, width, height, fontSize } of SIZES) {
+    test(`every account screen is accessible: ${colorScheme}, ${name}`, async ({ page, server }) => {
+      test.slow();
+      const enlarge = () => page.addStyleTag({ content: `html { font-size: ${fontSize} }` });
+      await page.emulateMedia({ colorScheme });
+      await page.setViewportSize({ width, height });
+      await page.goto('/');
+      await enlarge();
+      for (const [screen, reach] of Object.entries(TOUR)) {
+        await reach(page, server, enlarge);
+        const { violations } = await new AxeBuilder({ page }).analyze();
+        await page.screenshot({
+          path: `test-results/screens/${colorScheme}-${width}-${screen}.png`,
+        });
+        expect.soft(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`), screen).toEqual([]);
+        expect.soft(await layoutFaults(page), screen).toEqual([]);
+      }
+    });
+  }
+}

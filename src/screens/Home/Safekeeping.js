@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Progress } from '../../components/Progress.js';
+import { Gutter } from '../../components/Screen.js';
+import { useAccount, useAdoption } from '../../hooks/useAccount.js';
+import { useAppNavigation } from '../../hooks/useAppNavigation.js';
+import { useInvitation } from '../../hooks/useInvitation.js';
+import { useStorageWarning } from '../../hooks/useStorageWarning.js';
+import { useSyncProgress } from '../../hooks/useSync.js';
+import { counted } from '../../utils/journal/wording.js';
+import { SPACE } from '../../utils/theme/tokens.js';
+import { QuietLine } from './QuietLine.js';
+import { SafekeepingSheet } from './SafekeepingSheet.js';
+
+function ForGuest() {
+  const warning = useStorageWarning();
+  const invitation = useInvitation();
+  const { openWelcome } = useAppNavigation();
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  if (warning.isDue) {
+    return (
+      <>
+        <QuietLine
+          name="Storage warning"
+          action={{
+            label: 'Sign in, install the app or make a backup.',
+            onPress: () => setIsHelpOpen(true),
+          }}
+          // It has made the invitation too, which should not then take its place.
+          onDismiss={() => [warning, invitation].forEach(({ dismiss }) => dismiss())}
+        >
+          This browser may clear your journal.
+        </QuietLine>
+        {isHelpOpen && <SafekeepingSheet onClose={() => setIsHelpOpen(false)} />}
+      </>
+    );
+  }
+  return (
+    invitation.isDue && (
+      <QuietLine
+        name="Invitation"
+        action={{ label: 'Sign in to keep it on all your devices.', onPress: openWelcome }}
+        onDismiss={invitation.dismiss}
+      >
+        Your journal is only on this device.
+      </QuietLine>
+    )
+  );
+}
+
+function ForAccount() {
+  const progress = useSyncProgress();
+  const { adoptedCount, dismiss } = useAdoption();
+  return (
+    <>
+      {adoptedCount > 0 && (
+        <QuietLine name="Account notice" onDismiss={dismiss}>
+          {`The ${counted(adoptedCount, 'entry on this device now belongs', 'entries on this device now belong')} to your account.`}
+        </QuietLine>
+      )}
+      {progress !== undefined && (
+        <Gutter style={styles.progress}>
+          <Progress label="Syncing your journal" fraction={progress} />
+        </Gutter>
+      )}
+    </>
+  );
+}
+
+/** Says how safe the journal is, when there is something to say. @param {{hasEntries: boolean}} props */
+export function Safekeeping({ hasEntries }) {
+  const { isSignedIn, isExpired } = useAccount();
+  const { openWelcome } = useAppNavigation();
+  if (isSignedIn) return <ForAccount />;
+  if (!isExpired) return hasEntries && <ForGuest />;
+  return (
+    <QuietLine name="Sync paused" action={{ label: 'Sign in again.', onPress: openWelcome }}>
+      Sync is paused, and your writing is kept here.
+    </QuietLine>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { paddingBottom: SPACE.lg } });

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { Choice } from '../../components/Chip.js';
+import { Field, Problem } from '../../components/Field.js';
+import { Sheet, SheetBody } from '../../components/Sheet.js';
+import { useAccount, useAccountActions } from '../../hooks/useAccount.js';
+import { useAccountForm } from '../../hooks/useAccountForm.js';
+import { accountDeletionSchema } from '../../utils/sync/accountSchemas.js';
+import { ProofFields } from './ProofFields.js';
+import { useProof } from './useProof.js';
+
+const JOURNAL = 'The journal on this device';
+const [KEEP, REMOVE] = ['Keep it', 'Remove it'];
+
+/** @param {{onClose: () => void}} props */
+export function DeleteAccountSheet({ onClose }) {
+  const { owner } = useAccount();
+  const { deleteAccount } = useAccountActions();
+  const form = useAccountForm({ password: '', code: '' }, 'Connect to delete your account.');
+  const proof = useProof(form);
+  const [choice, setChoice] = useState(KEEP);
+  const keepsJournal = choice === KEEP;
+  const confirm = () =>
+    form.submit(accountDeletionSchema, proof.given, (given) =>
+      deleteAccount(given, { keepsJournal }),
+    );
+  return (
+    <Sheet title="Delete your account?" onClose={onClose}>
+      <SheetBody>
+        <AppText>
+          This removes everything that the server holds for {owner?.email}, and signs every device
+          out. It cannot be undone.
+        </AppText>
+        <AppText>
+          It does not end a subscription. If you have one, cancel it in the App Store or Google Play.
+        </AppText>
+        <Field label={JOURNAL}>
+          <Choice label={JOURNAL} options={[KEEP, REMOVE]} value={choice} onChange={setChoice} />
+          <AppText variant="detail" tone={keepsJournal ? 'muted' : 'danger'}>
+            {keepsJournal
+              ? 'You can go on using it here, without an account.'
+              : 'Every note here will be gone for good, unless you have a backup.'}
+          </AppText>
+        </Field>
+        <ProofFields proof={proof} />
+        <Problem>{form.problem}</Problem>
+        {proof.canBeGiven && (
+          <Button kind="danger" label="Delete my account" disabled={form.isBusy} onPress={confirm} />
+        )}
+        <Button label="Cancel" onPress={onClose} />
+      </SheetBody>
+    </Sheet>
+  );
+}

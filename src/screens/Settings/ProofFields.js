@@ -1,0 +1,23 @@
+import { CodeField, PasswordField } from '../../components/AccountFields.js';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { WrappingRow } from '../../components/ControlRows.js';
+
+/** @param {{proof: ReturnType<typeof import('./useProof.js').useProof>, passwordLabel?: string}} props */
+export function ProofFields({ proof: { form, sent, canBeGiven, requestCode }, passwordLabel }) {
+  return (
+    <>
+      {sent && <CodeField {...form.field('code')} sent={sent} />}
+      {!sent && canBeGiven && <PasswordField {...form.field('password')} label={passwordLabel} />}
+      {!canBeGiven && <AppText>First, show that it is you with a code.</AppText>}
+      <WrappingRow>
+        <Button
+          kind={canBeGiven ? 'plain' : 'soft'}
+          label={sent ? 'Send a new code' : 'Email me a code'}
+          disabled={form.isBusy}
+          onPress={requestCode}
+        />
+      </WrappingRow>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+/** @import { AccountForm } from '../../hooks/useAccountForm.js' */
+import { useState } from 'react';
+import { useAccount, useAccountActions } from '../../hooks/useAccount.js';
+import { codeRequestSchema } from '../../utils/sync/accountSchemas.js';
+
+/**
+ * Shows that the account's owner is here: by the password, or else by a code.
+ * @param {AccountForm} form With the fields `password` and `code`.
+ */
+export function useProof(form) {
+  const { owner, account } = useAccount();
+  const { requestCode } = useAccountActions();
+  const [sent, setSent] = useState(
+    /** @type {import('../../components/AccountFields.js').SentCode | undefined} */ (undefined),
+  );
+  const { password, code } = form.values;
+  return {
+    form,
+    sent,
+    /** An account with no password has nothing to type until it has asked for a code. */
+    canBeGiven: Boolean(sent || account?.hasPassword),
+    given: sent ? { code } : { password },
+    requestCode: () =>
+      owner &&
+      form.submit(codeRequestSchema, owner, async ({ email }) => {
+        const { delivery } = await requestCode(owner.server, email);
+        form.change('code', '');
+        setSent({ email, delivery, isRepeat: Boolean(sent) });
+      }),
+  };
+}
