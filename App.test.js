@@ -42,6 +42,7 @@ const type = async (text) => {
 
 test('a typed reference shows its verse, inserts it and opens the reader', async () => {
   open('');
+  await press('Continue without an account');
   await press('New sermon note');
   await type('God works in it, rom 8:28');
   await press('Insert text');

@@ -1,8 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+import { SIZES, expectAccessible } from './access.js';
 import { PASSWORD, enterCode, newEmail, signIn, signUp, syncNow, test } from './account.js';
 import {
-  asFile,
   SAMPLE_BACKUP,
+  asFile,
   button,
   download,
   expect,
@@ -15,8 +16,6 @@ import {
   text,
   writeNote,
 } from './app.js';
-import { layoutFaults, SIZES } from './layout.js';
-import { readFileSync } from 'node:fs';
 
 const NEW_PASSWORD = 'a light unto my path';
 const alert = (page) => page.getByRole('alert');
@@ -340,8 +339,7 @@ const TOUR = {
     await field(page, 'Password').fill(PASSWORD);
     await enterCode(page, server, LONG_EMAIL);
   },
-  onboarding: (page) => press(page, 'Sign in').then(() => button(page, 'Skip').waitFor()),
-  account: (page) => press(page, 'Skip').then(() => syncNow(page)),
+  account: (page) => press(page, 'Sign in', 'Skip').then(() => syncNow(page)),
   signInSection: (page) => button(page, 'Delete account').scrollIntoViewIfNeeded(),
   password: (page) =>
     press(page, 'Change password').then(() => field(page, 'New password').fill('new')),
@@ -361,7 +359,10 @@ const TOUR = {
 
 for (const colorScheme of ['light', 'dark']) {
   for (const { name, width, height, fontSize } of SIZES) {
-    test(`every account screen is accessible: ${colorScheme}, ${name}`, async ({ page, server }) => {
+    test(`every account screen is accessible: ${colorScheme}, ${name}`, async ({
+      page,
+      server,
+    }) => {
       test.slow();
       const enlarge = () => page.addStyleTag({ content: `html { font-size: ${fontSize} }` });
       await page.emulateMedia({ colorScheme });
@@ -370,12 +371,7 @@ for (const colorScheme of ['light', 'dark']) {
       await enlarge();
       for (const [screen, reach] of Object.entries(TOUR)) {
         await reach(page, server, enlarge);
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        await page.screenshot({
-          path: `test-results/screens/${colorScheme}-${width}-${screen}.png`,
-        });
-        expect.soft(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`), screen).toEqual([]);
-        expect.soft(await layoutFaults(page), screen).toEqual([]);
+        await expectAccessible(page, `${colorScheme}-${width}-${screen}`);
       }
     });
   }

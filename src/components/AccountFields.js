@@ -6,6 +6,7 @@ import { Button } from './Button.js';
 import { TextField } from './Field.js';
 
 /** @typedef {import('react-native').TextInputProps & {problem?: string, ref?: import('react').Ref<import('react-native').TextInput>}} FieldProps */
+/** @typedef {{email: string, delivery: 'mail' | 'terminal', isRepeat: boolean}} SentCode */
 
 const VERBATIM = /** @type {const} */ ({
   autoCapitalize: 'none',
@@ -49,7 +50,7 @@ export function PasswordField({ label = 'Password', isNew, ...props }) {
   );
 }
 
-/** @param {FieldProps & {sent: {email: string, delivery: 'mail' | 'terminal', isRepeat?: boolean}}} props */
+/** @param {FieldProps & {sent: SentCode}} props */
 export function CodeField({ sent: { email, delivery, isRepeat }, ...props }) {
   const code = isRepeat ? 'A new code' : 'A six-digit code';
   return (

@@ -1,11 +1,6 @@
 import { useEffect, useState } from 'react';
 import { adoptionSeen } from '../redux/accountSlice.js';
-import {
-  changePassword,
-  finishOnboarding,
-  refreshAccount,
-  signIn,
-} from '../redux/accountThunks.js';
+import { changePassword, finishOnboarding, signIn } from '../redux/accountThunks.js';
 import { deleteAccount } from '../redux/signOutThunks.js';
 import { useAppDispatch, useAppSelector, useServices } from './useStore.js';
 
@@ -25,7 +20,6 @@ export function useAccountActions() {
     /** @type {(server: string, credentials: {email: string} & Proof) => Promise<void>} */
     signIn: (server, credentials) => dispatch(signIn(server, credentials)),
     finishOnboarding: () => dispatch(finishOnboarding()),
-    refreshAccount: () => dispatch(refreshAccount()),
     /** @param {{newPassword?: string} & Proof} change */
     changePassword: (change) => dispatch(changePassword(change)),
     /** @type {(proof: Proof, options: {keepsJournal: boolean}) => Promise<void>} */

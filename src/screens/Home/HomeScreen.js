@@ -34,7 +34,11 @@ export function HomeScreen() {
           <Message
             title="No notes yet"
             detail="Start one below. Type a reference like Rom 8:28 and the verse appears as you write."
-          >{!owner && <Button kind="plain" label="Have an account? Sign in" onPress={openWelcome} />}</Message>
+          >
+            {!owner && (
+              <Button kind="plain" label="Have an account? Sign in" onPress={openWelcome} />
+            )}
+          </Message>
         )}
         {entries?.map((entry) => (
           <EntryRow key={entry.id} entry={entry} onOpen={openNote} />

@@ -23,7 +23,7 @@ function ForGuest() {
         <QuietLine
           name="Storage warning"
           action={{
-            label: 'Sign in, install the app or make a backup.',
+            label: 'Install the app or make a backup, or sign in.',
             onPress: () => setIsHelpOpen(true),
           }}
           // It has made the invitation too, which should not then take its place.

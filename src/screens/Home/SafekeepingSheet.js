@@ -29,8 +29,8 @@ export function SafekeepingSheet({ onClose }) {
         <AppText>With an account, a copy is kept on the server and on all your devices.</AppText>
         <Button label="Sign in" onPress={signIn} />
         <AppText>
-          Without one, an installed app is safer. Choose “Install” in the browser’s menu, or “Add to Home Screen”
-          under Share.
+          Without one, an installed app is safer. Choose “Install” in the browser’s menu, or “Add to
+          Home Screen” under Share.
         </AppText>
         <AppText>
           On an iPhone or iPad the installed app starts empty. Back up here first, then restore that

@@ -1,11 +1,13 @@
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { WrappingRow } from '../../components/ControlRows.js';
+import { useAccount } from '../../hooks/useAccount.js';
 import { useTransfer } from '../../hooks/useTransfer.js';
 import { formatDate, localDate } from '../../utils/journal/dates.js';
 import { Section } from './Section.js';
 
 export function BackupSection() {
+  const { owner } = useAccount();
   const { isBusy, lastBackupAt, confirmsSaving, backUp, restore, exportText } = useTransfer();
   const caveat = confirmsSaving ? '' : ', if its download was saved';
   return (
@@ -16,8 +18,10 @@ export function BackupSection() {
           : 'No backup yet'}
       </AppText>
       <AppText variant="detail" tone="muted">
-        Your journal lives only on this device. A backup file carries it to a new one, and restoring
-        never discards what is already there.
+        {owner
+          ? 'A backup file is a copy of your own, apart from your account.'
+          : 'Your journal lives only on this device. A backup file carries it to a new one.'}{' '}
+        Restoring never discards what is already there.
       </AppText>
       <WrappingRow>
         <Button label="Back up" disabled={isBusy} onPress={backUp} />

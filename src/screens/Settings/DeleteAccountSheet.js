@@ -33,7 +33,8 @@ export function DeleteAccountSheet({ onClose }) {
           out. It cannot be undone.
         </AppText>
         <AppText>
-          It does not end a subscription. If you have one, cancel it in the App Store or Google Play.
+          It does not end a subscription. If you have one, cancel it in the App Store or Google
+          Play.
         </AppText>
         <Field label={JOURNAL}>
           <Choice label={JOURNAL} options={[KEEP, REMOVE]} value={choice} onChange={setChoice} />
@@ -46,7 +47,12 @@ export function DeleteAccountSheet({ onClose }) {
         <ProofFields proof={proof} />
         <Problem>{form.problem}</Problem>
         {proof.canBeGiven && (
-          <Button kind="danger" label="Delete my account" disabled={form.isBusy} onPress={confirm} />
+          <Button
+            kind="danger"
+            label="Delete my account"
+            disabled={form.isBusy}
+            onPress={confirm}
+          />
         )}
         <Button label="Cancel" onPress={onClose} />
       </SheetBody>

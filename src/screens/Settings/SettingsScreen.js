@@ -13,11 +13,12 @@ import { KEEP_DELETED_DAYS } from '../../utils/journal/countdown.js';
 import { TRANSLATIONS } from '../../utils/scripture/numbering.js';
 import { SPACE, TEXT_SCALES } from '../../utils/theme/tokens.js';
 import { About } from './About.js';
-import { AccountSection, SignInSection } from './AccountSection.js';
+import { AccountSection } from './AccountSection.js';
 import { BackupSection } from './BackupSection.js';
 import { PreferencesSection } from './PreferencesSection.js';
 import { RecentlyDeleted } from './RecentlyDeleted.js';
 import { Section } from './Section.js';
+import { SignInSection } from './SignInSection.js';
 import { TransferStatus } from './TransferStatus.js';
 
 const CHOICES = /** @type {const} */ ([

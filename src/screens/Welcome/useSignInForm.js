@@ -21,9 +21,7 @@ export function useSignInForm() {
     UNREACHABLE,
   );
   const [sent, setSent] = useState(
-    /** @type {{email: string, delivery: 'mail' | 'terminal', isRepeat: boolean} | undefined} */ (
-      undefined
-    ),
+    /** @type {import('../../components/AccountFields.js').SentCode | undefined} */ (undefined),
   );
   const { values } = form;
 

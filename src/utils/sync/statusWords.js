@@ -7,7 +7,8 @@ import { counted } from '../journal/wording.js';
  * @returns {{summary: string, detail?: string, isTrouble?: boolean}}
  */
 export function describeSync({ state, unsentCount, message }, parkedCount) {
-  const unsent = unsentCount > 0 ? `${counted(unsentCount, 'change')} waiting to be sent` : undefined;
+  const unsent =
+    unsentCount > 0 ? `${counted(unsentCount, 'change')} waiting to be sent` : undefined;
   if (state === 'syncing') return { summary: 'Syncing…', detail: unsent };
   if (state === 'offline')
     return { summary: 'Offline. Sync will go on once the server can be reached.', detail: unsent };

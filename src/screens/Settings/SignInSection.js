@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { WrappingRow } from '../../components/ControlRows.js';
+import { SignOutSheet } from '../../components/SignOutSheet.js';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useSignOut } from '../../hooks/useSignOut.js';
+import { DeleteAccountSheet } from './DeleteAccountSheet.js';
+import { PasswordSheet } from './PasswordSheet.js';
+import { Section } from './Section.js';
+
+/** What is seldom needed, or hard to undo, and so is kept well below "Sync now". */
+export function SignInSection() {
+  const { owner, account } = useAccount();
+  const signOut = useSignOut();
+  const [sheet, setSheet] = useState(/** @type {'password' | 'delete' | null} */ (null));
+  if (sheet && !account) setSheet(null);
+  if (!owner) return null;
+  const close = () => setSheet(null);
+  return (
+    <Section title="Your sign-in">
+      <AppText variant="detail" tone="muted">
+        Signing out removes your journal from this device, with its notes’ History. The journal
+        comes back when you sign in.
+      </AppText>
+      <WrappingRow>
+        {account && (
+          <Button
+            label={account.hasPassword ? 'Change password' : 'Set a password'}
+            onPress={() => setSheet('password')}
+          />
+        )}
+        <Button label="Sign out" disabled={signOut.isBusy} onPress={signOut.begin} />
+        {account && (
+          <Button kind="danger" label="Delete account" onPress={() => setSheet('delete')} />
+        )}
+      </WrappingRow>
+      {signOut.isBusy && !signOut.question && (
+        <AppText variant="detail" tone="muted">
+          Sending your last changes…
+        </AppText>
+      )}
+      {signOut.question && <SignOutSheet {...signOut.question} />}
+      {account && sheet === 'password' && <PasswordSheet onClose={close} />}
+      {account && sheet === 'delete' && <DeleteAccountSheet onClose={close} />}
+    </Section>
+  );
+}

@@ -1,0 +1,143 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { test } from 'node:test';
+import { startServer } from '../../../test/server.js';
+import { createClient } from './client.js';
+import { request } from './request.js';
+
+const EMAIL = 'ruth@example.org';
+const PASSWORD = 'a lamp unto my feet';
+const HOUR_MS = 3600000;
+
+function memoryVault() {
+  const vault = {
+    text: null,
+    read: async () => vault.text,
+    write: async (text) => {
+      vault.text = text;
+    },
+    clear: async () => {
+      vault.text = null;
+    },
+  };
+  return vault;
+}
+
+/** A client that is signed in to a real server. `paths` lists what it has asked for since. */
+async function signedIn(t, options) {
+  let time = Date.now();
+  const server = await startServer({ now: () => time, ...options });
+  t.after(server.stop);
+  const origin = new URL(server.address).origin;
+  await server.signUp(EMAIL, PASSWORD);
+  const vault = memoryVault();
+  const client = createClient(vault);
+  const account = await client.signIn(origin, { email: EMAIL, password: PASSWORD });
+  const { mock } = t.mock.method(globalThis, 'fetch');
+  return {
+    server,
+    origin,
+    vault,
+    client,
+    account,
+    owner: { server: origin, email: EMAIL, accountId: account.id },
+    paths: () => mock.calls.map((call) => new URL(call.arguments[0]).pathname),
+    expireToken: () => (time += HOUR_MS),
+  };
+}
+
+test('requests that meet an expired token share one refresh, which outlasts a restart', async (t) => {
+  const { client, vault, account, owner, paths, expireToken } = await signedIn(t);
+  const before = vault.text;
+  expireToken();
+  const answers = await Promise.all([1, 2, 3].map(() => client.readAccount()));
+  assert.deepEqual(answers, [account, account, account]);
+  assert.equal(paths().filter((path) => path === '/api/auth/refresh').length, 1);
+  assert.notEqual(vault.text, before);
+
+  const restarted = createClient(vault);
+  assert.deepEqual(await restarted.resume(owner), account);
+  assert.deepEqual(await restarted.readAccount(), account);
+});
+
+test('tokens that could not be stored are not used, and the next try works', async (t) => {
+  const { client, vault, account, paths, expireToken } = await signedIn(t);
+  expireToken();
+  t.mock.method(vault, 'write', () => Promise.reject(new Error('locked')), { times: 1 });
+  await assert.rejects(client.readAccount(), /locked/);
+  assert.deepEqual(paths(), ['/api/me', '/api/auth/refresh']);
+  assert.deepEqual(await client.readAccount(), account);
+});
+
+test('a refused refresh ends the sign-in, and nothing more is sent', async (t) => {
+  const { server, client, vault, paths } = await signedIn(t);
+  await server.signUp(EMAIL, 'a password set elsewhere');
+  await assert.rejects(client.readAccount(), { kind: 'signedOut' });
+  assert.equal(vault.text, null);
+  const sentCount = paths().length;
+  await assert.rejects(client.sync({}), { kind: 'signedOut' });
+  assert.equal(paths().length, sentCount);
+});
+
+test('signing out during a refresh leaves no tokens behind', async (t) => {
+  const { client, vault, expireToken } = await signedIn(t);
+  expireToken();
+  const { write } = vault;
+  let signingOut;
+  vault.write = async (text) => {
+    signingOut = client.signOut();
+    await new Promise(setImmediate);
+    await write(text);
+  };
+  await assert.rejects(client.readAccount(), { kind: 'signedOut' });
+  await signingOut;
+  assert.equal(vault.text, null);
+});
+
+test('stored tokens serve only the journal of their own server and account', async (t) => {
+  const { vault, owner, paths } = await signedIn(t);
+  const others = [
+    { ...owner, accountId: 'another' },
+    { ...owner, server: 'http://localhost' },
+    null,
+  ];
+  for (const other of others) {
+    const client = createClient(vault);
+    assert.equal(await client.resume(other), null);
+    await assert.rejects(client.sync({}), { kind: 'signedOut' });
+  }
+  assert.deepEqual(paths(), []);
+  assert.equal(vault.text, null);
+});
+
+test('a wrong password is refused without ending the sign-in, and a limit says when to return', async (t) => {
+  const { client, account } = await signedIn(t, { limits: { passwordGuesses: 2 } });
+  const guess = () => client.deleteAccount({ password: 'a guess' });
+  await assert.rejects(guess(), { kind: 'refused', code: 'wrong_password' });
+  await guess().catch(() => {});
+  await assert.rejects(guess(), (error) => error.kind === 'busy' && error.retryAfterMs > 0);
+  assert.deepEqual(await client.readAccount(), account);
+});
+
+/** Something that is not the server, at the server's address. */
+async function impostor(t, respond) {
+  const server = createServer((_request, response) => respond(response)).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  t.after(() => server.close().closeAllConnections());
+  return `http://127.0.0.1:${server.address().port}`;
+}
+
+for (const status of [200, 401, 404, 502]) {
+  test(`a page with status ${status} is never taken for the server's verdict`, async (t) => {
+    const address = await impostor(t, (response) =>
+      response.writeHead(status).end('<h1>Wi-Fi</h1>'),
+    );
+    await assert.rejects(request(address, 'GET /me'), { kind: 'busy' });
+  });
+}
+
+test('an answer that never ends counts as being offline', async (t) => {
+  const address = await impostor(t, (response) => response.write('{'));
+  await assert.rejects(request(address, 'GET /me', { timeoutMs: 50 }), { kind: 'offline' });
+});
