@@ -70,7 +70,7 @@ test('the server can be changed, but only to a safe address, and tokens go in th
   await fill('Code', await server.codeFor(EMAIL));
   await press('Sign in');
   await press('Skip');
-  await screen.findByText(/1 entry on this device now belongs/);
+  await screen.findByText(/\(1 entry\) is now part of your account/);
   expect(Keychain.setGenericPassword.mock.lastCall[2].accessible).toBe(
     Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   );

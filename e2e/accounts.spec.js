@@ -206,6 +206,20 @@ test('a server that never answers holds up neither the start nor signing out', a
   await expect(text(page, 'No notes yet')).toBeVisible();
 });
 
+test('a note begun during a slow sign-out stops it', async ({ page, context, server }) => {
+  await signUp(page, server);
+  await syncNow(page);
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await context.route('**/api/sync', (route) => held.then(() => route.continue()));
+  await press(page, 'Sign out');
+  await openTab(page, 'Home');
+  await press(page, 'New sermon note');
+  release();
+  await expect(text(page, /Not signed out/)).toBeVisible();
+  await expect(field(page, 'Note')).toBeVisible();
+});
+
 test('an ended sign-in interrupts nothing, and its writing is sent after the next', async ({
   page,
   server,

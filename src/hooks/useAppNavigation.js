@@ -28,6 +28,10 @@ export function useAppNavigation() {
       openOnboarding: () => navigation.dispatch(StackActions.replace('Onboarding')),
       /** Also from a screen that the app opened on, which has no tabs beneath it. @param {'Home'} [tab] */
       backToTabs: (tab) => navigation.dispatch(StackActions.popTo('Tabs', tab && { screen: tab })),
+      isNoteOpen: () =>
+        (navigation.getParent() ?? navigation)
+          .getState()
+          .routes.some(({ name }) => name === 'Note'),
       goBack: () => navigation.goBack(),
     }),
     [navigation],

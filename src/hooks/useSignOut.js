@@ -1,8 +1,10 @@
 /** @import { Unsent } from '../redux/signOutThunks.js' */
 import { useState } from 'react';
 import { findUnsent, signOut } from '../redux/signOutThunks.js';
-import { describeFailure } from '../utils/journal/failure.js';
+import { reportDismissed } from '../redux/transferSlice.js';
+import { JournalError, describeFailure } from '../utils/journal/failure.js';
 import { useAccount } from './useAccount.js';
+import { useAppNavigation } from './useAppNavigation.js';
 import { useNotify } from './useNotices.js';
 import { useAppDispatch, useAppSelector } from './useStore.js';
 import { useTransfer } from './useTransfer.js';
@@ -16,6 +18,7 @@ export function useSignOut() {
   const dispatch = useAppDispatch();
   const notify = useNotify();
   const { owner } = useAccount();
+  const { isNoteOpen } = useAppNavigation();
   const { backUp } = useTransfer();
   const transfer = useAppSelector((state) => state.transfer);
   const [unsent, setUnsent] = useState(/** @type {Unsent | undefined} */ (undefined));
@@ -34,7 +37,11 @@ export function useSignOut() {
     isBusy,
     begin: () =>
       run(async () => {
+        // The question shows a backup's report, and an earlier one may not cover what is unsent.
+        dispatch(reportDismissed());
         const found = await dispatch(findUnsent());
+        // A slow last sync leaves time to start writing.
+        if (isNoteOpen()) throw new JournalError('A note is open.');
         if (isAllOnServer(found)) await dispatch(signOut());
         else setUnsent(found);
       }),

@@ -60,11 +60,11 @@ const eraseJournal =
     await Promise.all(parking.all().map(({ draft }) => parking.unpark(draft.id)));
     await journal.erase();
     await client.signOut();
-    await dispatch(reloadSettings());
     dispatch(signedOut({ isErased: true }));
     dispatch(api.util.resetApiState());
     dispatch(reportDismissed());
     dispatch(noticeRaised({ message }));
+    await dispatch(reloadSettings());
   };
 
 /** Removes the journal, sent or not. @type {() => Thunk<Promise<void>>} */
@@ -88,6 +88,10 @@ export const deleteAccount =
     checkNoTransfer(getState);
     // The copy that is kept should hold what other devices wrote last.
     if (keepsJournal) await withinPatience(sync.syncNow());
+    if (keepsJournal && getState().account.sync.progress !== undefined)
+      throw new JournalError(
+        'This device may not have your whole journal yet. Let it finish syncing.',
+      );
     await sync.stop();
     await client
       .deleteAccount(proof)

@@ -55,7 +55,7 @@ function ForAccount() {
     <>
       {adoptedCount > 0 && (
         <QuietLine name="Account notice" onDismiss={dismiss}>
-          {`The ${counted(adoptedCount, 'entry on this device now belongs', 'entries on this device now belong')} to your account.`}
+          {`Your journal on this device (${counted(adoptedCount, 'entry', 'entries')}) is now part of your account.`}
         </QuietLine>
       )}
       {progress !== undefined && (

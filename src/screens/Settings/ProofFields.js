@@ -11,6 +11,11 @@ export function ProofFields({ proof: { form, sent, canBeGiven, requestCode }, pa
       {!sent && canBeGiven && <PasswordField {...form.field('password')} label={passwordLabel} />}
       {!canBeGiven && <AppText>First, show that it is you with a code.</AppText>}
       <WrappingRow>
+        {!sent && canBeGiven && (
+          <AppText variant="detail" tone="muted">
+            Forgot it?
+          </AppText>
+        )}
         <Button
           kind={canBeGiven ? 'plain' : 'soft'}
           label={sent ? 'Send a new code' : 'Email me a code'}

@@ -2,7 +2,7 @@
 /** @import { Account, Tokens } from '../sync/accountSchemas.js' */
 /** @import { RequestOptions } from './request.js' */
 import { ServerError } from '../sync/serverError.js';
-import { request } from './request.js';
+import { NOT_OURS, request } from './request.js';
 
 /**
  * @typedef {import('../db/sync/ownership.js').Owner} Owner
@@ -21,6 +21,12 @@ const SYNC_TIMEOUT_MS = 120000;
 /** @type {(error: unknown, kind: ServerError['kind']) => boolean} */
 const isKind = (error, kind) => error instanceof ServerError && error.kind === kind;
 const signedOut = () => new ServerError('signedOut', 'Your sign-in has ended. Sign in again.');
+
+/** @type {(answer: Partial<Tokens>) => Tokens} */
+function tokensIn({ accessToken, refreshToken }) {
+  if (!accessToken || !refreshToken) throw new ServerError('busy', NOT_OURS);
+  return { accessToken, refreshToken };
+}
 
 /** @param {Vault} vault */
 export function createClient(vault) {
@@ -55,10 +61,10 @@ export function createClient(vault) {
   /** @param {Session} held */
   async function refresh(held) {
     try {
-      const { accessToken, refreshToken } = await request(held.server, 'POST /auth/refresh', {
+      const answer = await request(held.server, 'POST /auth/refresh', {
         body: { refreshToken: held.tokens.refreshToken },
       });
-      await update(held, { tokens: { accessToken, refreshToken } });
+      await update(held, { tokens: tokensIn(answer) });
     } catch (error) {
       if (!isKind(error, 'signedOut') && !isKind(error, 'refused')) throw error;
       if (held === session) await forget();
@@ -126,11 +132,11 @@ export function createClient(vault) {
      */
     async signIn(server, body) {
       const route = body.code ? 'POST /auth/verify' : 'POST /auth/login';
-      const { account, accessToken, refreshToken } = await request(server, route, { body });
-      const started = { server, account, tokens: { accessToken, refreshToken } };
+      const answer = await request(server, route, { body });
+      const started = { server, account: answer.account, tokens: tokensIn(answer) };
       await inTurn(() => vault.write(JSON.stringify(started)));
       session = started;
-      return account;
+      return started.account;
     },
 
     /** Never waits for the server, or fails. */

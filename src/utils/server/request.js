@@ -1,7 +1,7 @@
 import { ServerError } from '../sync/serverError.js';
 
 const TIMEOUT_MS = 20000;
-const NOT_OURS = 'The server did not answer as expected. Try again in a moment.';
+export const NOT_OURS = 'The server did not answer as expected. Try again in a moment.';
 
 /**
  * @typedef {object} RequestOptions
