@@ -1,8 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+import { SIZES, expectAccessible } from './access.js';
 import { PASSWORD, enterCode, newEmail, signIn, signUp, syncNow, test } from './account.js';
 import {
-  asFile,
   SAMPLE_BACKUP,
+  asFile,
   button,
   download,
   expect,
@@ -15,8 +16,6 @@ import {
   text,
   writeNote,
 } from './app.js';
-import { layoutFaults, SIZES } from './layout.js';
-import { readFileSync } from 'node:fs';
 
 const NEW_PASSWORD = 'a light unto my path';
 const alert = (page) => page.getByRole('alert');
@@ -207,6 +206,20 @@ test('a server that never answers holds up neither the start nor signing out', a
   await expect(text(page, 'No notes yet')).toBeVisible();
 });
 
+test('a note begun during a slow sign-out stops it', async ({ page, context, server }) => {
+  await signUp(page, server);
+  await syncNow(page);
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await context.route('**/api/sync', (route) => held.then(() => route.continue()));
+  await press(page, 'Sign out');
+  await openTab(page, 'Home');
+  await press(page, 'New sermon note');
+  release();
+  await expect(text(page, /Not signed out/)).toBeVisible();
+  await expect(field(page, 'Note')).toBeVisible();
+});
+
 test('an ended sign-in interrupts nothing, and its writing is sent after the next', async ({
   page,
   server,
@@ -340,8 +353,7 @@ const TOUR = {
     await field(page, 'Password').fill(PASSWORD);
     await enterCode(page, server, LONG_EMAIL);
   },
-  onboarding: (page) => press(page, 'Sign in').then(() => button(page, 'Skip').waitFor()),
-  account: (page) => press(page, 'Skip').then(() => syncNow(page)),
+  account: (page) => press(page, 'Sign in', 'Skip').then(() => syncNow(page)),
   signInSection: (page) => button(page, 'Delete account').scrollIntoViewIfNeeded(),
   password: (page) =>
     press(page, 'Change password').then(() => field(page, 'New password').fill('new')),
@@ -373,17 +385,7 @@ for (const colorScheme of ['light', 'dark']) {
       await enlarge();
       for (const [screen, reach] of Object.entries(TOUR)) {
         await reach(page, server, enlarge);
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        await page.screenshot({
-          path: `test-results/screens/${colorScheme}-${width}-${screen}.png`,
-        });
-        expect
-          .soft(
-            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-            screen,
-          )
-          .toEqual([]);
-        expect.soft(await layoutFaults(page), screen).toEqual([]);
+        await expectAccessible(page, `${colorScheme}-${width}-${screen}`);
       }
     });
   }

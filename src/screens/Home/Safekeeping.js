@@ -23,7 +23,7 @@ function ForGuest() {
         <QuietLine
           name="Storage warning"
           action={{
-            label: 'Sign in, install the app or make a backup.',
+            label: 'Install the app or make a backup, or sign in.',
             onPress: () => setIsHelpOpen(true),
           }}
           // It has made the invitation too, which should not then take its place.
@@ -55,7 +55,7 @@ function ForAccount() {
     <>
       {adoptedCount > 0 && (
         <QuietLine name="Account notice" onDismiss={dismiss}>
-          {`The ${counted(adoptedCount, 'entry on this device now belongs', 'entries on this device now belong')} to your account.`}
+          {`Your journal on this device (${counted(adoptedCount, 'entry', 'entries')}) is now part of your account.`}
         </QuietLine>
       )}
       {progress !== undefined && (
