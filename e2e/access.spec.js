@@ -4,6 +4,7 @@ import {
   button,
   expect,
   field,
+  openHome,
   openTab,
   press,
   restore,
@@ -84,7 +85,7 @@ test('the keyboard alone writes, highlights, prays, searches and changes a setti
   const activate = (target) => tabTo(target).then(() => page.keyboard.press('Enter'));
   const tab = (name) => page.getByRole('tab', { name });
 
-  await page.goto('/');
+  await openHome(page);
   await activate(button(page, 'New sermon note'));
   await page.keyboard.type('By keys, Jn 3:16');
   await activate(button(page, 'Details'));

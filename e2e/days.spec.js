@@ -3,6 +3,7 @@ import {
   button,
   expect,
   field,
+  openHome,
   press,
   restore,
   rows,
@@ -33,7 +34,7 @@ test.describe('late in the evening in Los Angeles', () => {
 
   test('the daily verse changes at midnight, opens and starts a reflection', async ({ page }) => {
     await page.clock.install({ time: '2028-12-30T23:58:00-08:00' });
-    await page.goto('/');
+    await openHome(page);
     await expect(button(page, 'Psalm 121:8 · WEB')).toBeVisible();
     await page.clock.fastForward('02:01');
     await press(page, 'Psalm 65:11 · WEB');

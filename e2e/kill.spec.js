@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 import { checkIntegrity } from '../test/journal.js';
-import { expect, field, journalFile, press, rows, test, text } from './app.js';
+import { expect, field, journalFile, openHome, press, rows, test, text } from './app.js';
 import { killBrowser } from './kill.js';
 
 const KILLS = Number(process.env.KILLS ?? (process.env.CI ? 3 : 20));
@@ -20,7 +20,7 @@ test(`killing the browser at ${KILLS} moments of unbroken typing loses at most 2
   test.setTimeout(30000 * KILLS);
   let page = await startBrowser();
   for (const [round, moment] of MOMENTS.entries()) {
-    await page.goto('/');
+    await openHome(page);
     await press(page, 'New sermon note');
     const opening = `Round ${round}\n`;
     await field(page, 'Note').fill(opening);

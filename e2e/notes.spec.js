@@ -7,6 +7,7 @@ import {
   expect,
   field,
   journalFile,
+  openHome,
   openTab,
   press,
   restore,
@@ -34,7 +35,7 @@ test('the Sunday loop, on a journal from 0.1.0: write, link, read, restart offli
   startBrowser,
 }) => {
   let page = await startBrowser();
-  await page.goto('/');
+  await openHome(page);
   await button(page, 'New sermon note').waitFor();
   await journalFile(page, readFileSync('test/fixtures/journal-v1.sqlite'));
   await page.goto('/');
@@ -96,7 +97,7 @@ for (const [way, leave] of Object.entries({
     startBrowser,
   }) => {
     let page = await startBrowser();
-    await page.goto('/');
+    await openHome(page);
     await press(page, 'New sermon note');
     await page.keyboard.type('to the very last letter');
     await leave(page);

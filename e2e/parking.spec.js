@@ -1,4 +1,4 @@
-import { button, expect, field, rows, saved, test, writeNote } from './app.js';
+import { button, expect, field, openHome, rows, saved, test, writeNote } from './app.js';
 import { killBrowser } from './kill.js';
 
 const FILES = ['parked-first', 'parked-second'];
@@ -54,7 +54,7 @@ async function startWith(page, { files = [], local = {} }) {
     },
     [files, FILES, local],
   );
-  await page.goto('/');
+  await openHome(page);
   await button(page, 'New sermon note').waitFor();
 }
 

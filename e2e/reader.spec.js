@@ -4,6 +4,7 @@ import {
   button,
   expect,
   field,
+  openHome,
   openTab,
   press,
   rows,
@@ -18,7 +19,7 @@ const GREEN = 'rgb(207, 235, 200)';
 const pick = (page) => page.getByRole('button', { name: /choose a passage/ }).click();
 
 test('with no network John 3 shows in the WEB, then in the KJV', async ({ page, context }) => {
-  await page.goto('/');
+  await openHome(page);
   await button(page, 'New sermon note').waitFor();
   await context.setOffline(true);
   await page.goto('/bible/WEB/John.3');

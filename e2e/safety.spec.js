@@ -11,6 +11,7 @@ import {
   expect,
   field,
   journalFile,
+  openHome,
   openTab,
   press,
   restore,
@@ -25,7 +26,7 @@ import {
 const RELEASED = readFileSync('test/fixtures/journal-v1.sqlite');
 
 async function openWith(page, bytes) {
-  await page.goto('/');
+  await openHome(page);
   await button(page, 'New sermon note').waitFor();
   await journalFile(page, bytes);
   await page.goto('/');
@@ -151,7 +152,7 @@ test('a half-copied Bible repairs itself, for offline use too', async ({ page, c
 
 test('an update waits, and never reloads a note', async ({ page }, testInfo) => {
   const copy = testInfo.outputPath('app');
-  for (const path of ['bin', 'dist', 'package.json'])
+  for (const path of ['bin', 'dist', 'server', 'src', 'package.json'])
     cpSync(path, `${copy}/${path}`, { recursive: true });
   symlinkSync(resolve('node_modules'), `${copy}/node_modules`, 'junction');
   const { address, stop } = await serve(`${copy}/bin/sermon-notes-journal.js`);
@@ -182,7 +183,7 @@ test('storage that may be cleared is named on Home once there is something to lo
   page,
 }) => {
   await promiseStorage(page, false);
-  await page.goto('/');
+  await openHome(page);
   await text(page, 'No notes yet').waitFor();
   await expect(storageWarning(page)).toBeHidden();
 

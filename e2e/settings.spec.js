@@ -5,6 +5,7 @@ import {
   button,
   download,
   expect,
+  openHome,
   openTab,
   press,
   restore,
@@ -131,7 +132,7 @@ test('a restore that runs out of room shows what it kept, and a second finishes 
   }));
   const file = asFile(JSON.stringify({ ...backup, entries }));
   const page = await startBrowser();
-  await page.goto('/');
+  await openHome(page);
   await text(page, 'No notes yet').waitFor();
   const devtools = await page.context().newCDPSession(page);
   const { usage } = await devtools.send('Storage.getUsageAndQuota', { origin: baseURL });
