@@ -8,7 +8,7 @@ import { TimeField } from './TimeField';
 /** Why this device will not remind, and what to do about it. */
 const OBSTACLES = /** @type {const} */ ({
   unsupported: {
-    text: 'A browser cannot schedule a reminder, but your calendar can. Once it is there, change or stop it in the calendar too.',
+    text: 'A browser cannot schedule a reminder, but your calendar can. If you change or stop it here, do the same there.',
     label: 'Add to calendar',
     action: 'onAddToCalendar',
   },
