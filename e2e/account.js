@@ -41,7 +41,6 @@ export async function syncNow(page) {
 }
 
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern
   server: async ({}, run) => {
     const server = await serve('bin/sermon-notes-journal.js');
     await run(server);

@@ -1,4 +1,5 @@
 import { testJournal } from '../../test/journal.js';
+import { blankDraft } from '../utils/journal/entry.js';
 import { DEFAULT_SETTINGS } from '../utils/journal/settings.js';
 import { createClient } from '../utils/server/client.js';
 import { createSyncRunner } from '../utils/server/syncRunner.js';
@@ -13,7 +14,9 @@ async function pausedDevice() {
   const journal = await testJournal();
   await journal.adopt(owner);
   jest.spyOn(journal, 'saveDraft').mockRejectedValue(new Error('full'));
-  const parked = new Map([['a', { draft: { id: 'a', title: 'Kept aside', body: '' } }]]);
+  const parked = new Map([
+    ['a', { draft: { ...blankDraft('sermon'), id: 'a', title: 'Kept aside' } }],
+  ]);
   const parking = { all: () => [...parked.values()], unpark: (id) => parked.delete(id) };
   const client = createClient({ clear: async () => {} });
   const services = { journal, parking, client, sync: createSyncRunner({ journal, client }) };
