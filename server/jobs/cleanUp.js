@@ -3,7 +3,7 @@
 import { eraseDeleted } from '../db/database.js';
 import { describeForLog } from '../errors.js';
 import { HOUR_MS } from '../limits.js';
-import { dropExpiredWords } from '../sync/queries.js';
+import { dropExpiredWords } from '../sync/tombstones.js';
 
 const EXPIRING_TABLES = /** @type {const} */ (['codes', 'attempts', 'accessTokens', 'sessions']);
 

@@ -6,15 +6,14 @@ import { push } from './push.js';
 // Room for the longest note that the app keeps.
 const BODY_LIMIT_BYTES = 8 * 1024 * 1024;
 
-/** @type {import('fastify').FastifyPluginAsync<{db: Db, now: () => number}>} */
+/** @type {import('fastify-type-provider-zod').FastifyPluginAsyncZod<{db: Db, now: () => number}>} */
 export const syncRoutes = async (app, { db, now }) => {
   app.post(
     '/sync',
     { bodyLimit: BODY_LIMIT_BYTES, schema: { body: requestSchema } },
     async (request) => {
-      const { accountId } = /** @type {{accountId: string}} */ (/** @type {unknown} */ (request));
-      const { reader, seen, cursor, records } =
-        /** @type {import('zod/mini').infer<typeof requestSchema>} */ (request.body);
+      const { accountId } = request;
+      const { reader, seen, cursor, records } = request.body;
       const told = await wasTold(db, accountId, reader);
       // The device has been told of revisions that this server does not remember telling.
       if (Math.max(seen, cursor) > told) return { isRewound: true };

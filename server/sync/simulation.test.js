@@ -6,7 +6,7 @@ import { syncOnce } from '../../src/utils/sync/syncOnce.js';
 import { signedInDevice, syncFully } from '../../test/device.js';
 import { checkIntegrity, testJournal } from '../../test/journal.js';
 import { DATABASES, NO_LIMITS, startServer } from '../../test/server.js';
-import { dropExpiredWords } from './queries.js';
+import { dropExpiredWords } from './tombstones.js';
 
 const SEEDS = Number(process.env.SIMULATIONS ?? 12);
 const STEPS = 150;
@@ -74,7 +74,7 @@ async function simulate(server, steps) {
     const journal = await signedInDevice(server);
     devices.push({ journal, send: journal.send, clockError, awayUntil: 0 });
   }
-  const use = (device) => mock.timers.setTime((time += 1000) + device.clockError);
+  const setClockOf = (device) => mock.timers.setTime((time += 1000) + device.clockError);
   let putServerBack = await copyOf(server);
 
   const owed = new Set();
@@ -91,7 +91,7 @@ async function simulate(server, steps) {
   for (const [index, { side, pick, action }] of steps.entries()) {
     const device = devices[side];
     const { journal, send } = device;
-    use(device);
+    setClockOf(device);
     const choose = (list) => list[pick % list.length];
     const id = choose(liveEntries(journal))?.id;
     async function edit(change) {
@@ -157,7 +157,7 @@ async function simulate(server, steps) {
         for (let week = 0; week < 9; week++) {
           time += 7 * DAY_MS;
           for (const other of devices.filter((each) => each !== device)) {
-            use(other);
+            setClockOf(other);
             await other.journal.purge();
           }
         }
@@ -183,7 +183,7 @@ async function simulate(server, steps) {
 
   for (let round = 0; round < 5; round++) {
     for (const device of devices) {
-      use(device);
+      setClockOf(device);
       await syncFully(device.journal, device.send);
     }
   }

@@ -6,7 +6,7 @@ import { syncOnce } from '../../src/utils/sync/syncOnce.js';
 import { signedInDevice } from '../../test/device.js';
 import { recordsOf, testJournal } from '../../test/journal.js';
 import { DATABASES, NO_LIMITS, startServer } from '../../test/server.js';
-import { dropExpiredWords } from './queries.js';
+import { dropExpiredWords } from './tombstones.js';
 
 const SAMPLE = readFileSync('test/fixtures/backup-v1.json', 'utf8');
 const DAY_MS = 864e5;

@@ -17,7 +17,8 @@ export const PAGE = { records: 250, size: 300000 };
 export const POSITION_ID = 'place';
 const MOST_WRITERS = 1000;
 
-const name = z.string().check(z.regex(/^[\w-]{1,64}$/));
+const NAME = /^[\w-]{1,64}$/;
+const name = z.string().check(z.regex(NAME));
 const count = z.int().check(z.minimum(0));
 
 const recordSchema = z.object({
@@ -30,15 +31,21 @@ const recordSchema = z.object({
 });
 export const pushedSchema = z.extend(recordSchema, { base: count });
 
-export const requestSchema = z.object({
-  reader: name,
-  seen: count,
-  cursor: count,
-  // Checked one by one, so that a bad one is refused alone.
-  records: z
-    .array(z.unknown())
-    .check(z.maxLength(PAGE.records, `A request can hold up to ${PAGE.records} records.`)),
-});
+const NOT_A_REQUEST =
+  'A sync request needs a reader, the counts seen and cursor, and a list of records.';
+const place = z.int(NOT_A_REQUEST).check(z.minimum(0, NOT_A_REQUEST));
+export const requestSchema = z.object(
+  {
+    reader: z.string(NOT_A_REQUEST).check(z.regex(NAME, NOT_A_REQUEST)),
+    seen: place,
+    cursor: place,
+    // Checked one by one, so that a bad one is refused alone.
+    records: z
+      .array(z.unknown(), NOT_A_REQUEST)
+      .check(z.maxLength(PAGE.records, `A request can hold up to ${PAGE.records} records.`)),
+  },
+  NOT_A_REQUEST,
+);
 
 export const responseSchema = z.union([
   z.object({ isRewound: z.literal(true) }),
