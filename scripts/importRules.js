@@ -58,6 +58,7 @@ const FOLDERS = {
       '@react-native-documents/picker',
       '@sqlite.org/sqlite-wasm',
       'comlink',
+      'idb-keyval',
     ],
   },
   db: { path: 'src/utils/db', folders: PURE },

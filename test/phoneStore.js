@@ -10,7 +10,7 @@ export async function phoneStore(services) {
     listeners[side].add(listener);
     return () => listeners[side].delete(listener);
   };
-  const lifecycle = { onForeground: on('front'), onBackground: on('back') };
+  const lifecycle = { isInFront: () => true, onForeground: on('front'), onBackground: on('back') };
   return {
     journal,
     store: createStore({ journal, lifecycle, ...services }, DEFAULT_SETTINGS),

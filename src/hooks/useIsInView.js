@@ -6,7 +6,7 @@ import { useServices } from './useStore.js';
 export function useIsInView() {
   const { lifecycle } = useServices();
   const isFocused = useIsFocused();
-  const [isAppInFront, setIsAppInFront] = useState(true);
+  const [isAppInFront, setIsAppInFront] = useState(lifecycle.isInFront);
   useEffect(() => lifecycle.onForeground(() => setIsAppInFront(true)), [lifecycle]);
   useEffect(() => lifecycle.onBackground(() => setIsAppInFront(false)), [lifecycle]);
   return isFocused && isAppInFront;

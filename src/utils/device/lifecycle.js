@@ -8,6 +8,7 @@ const onActive = (wanted) => (listener) => {
   return () => subscription.remove();
 };
 
+export const isInFront = () => AppState.currentState !== 'background';
 export const onBackground = onActive(false);
 export const onForeground = onActive(true);
 

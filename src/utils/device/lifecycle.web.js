@@ -6,6 +6,8 @@ const listen = (type, listener) => {
   return () => window.removeEventListener(type, listener, true);
 };
 
+export const isInFront = () => !document.hidden;
+
 /** @type {Lifecycle['onBackground']} */
 export const onBackground = (listener) => {
   const stops = [

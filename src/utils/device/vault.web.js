@@ -1,16 +1,15 @@
+// Not localStorage, which Chromium takes seconds to put on disk: a kill would undo a sign-in.
+import { del, get, set } from 'idb-keyval';
 import { JournalError } from '../journal/failure.js';
 
 const KEY = 'signIn';
 
 /** @type {typeof import('./vault.js').vault} */
 export const vault = {
-  read: async () => localStorage.getItem(KEY),
-  async write(text) {
-    try {
-      localStorage.setItem(KEY, text);
-    } catch {
+  read: async () => (await get(KEY)) ?? null,
+  write: (text) =>
+    set(KEY, text).catch(() => {
       throw new JournalError('This browser could not store your sign-in.');
-    }
-  },
-  clear: async () => localStorage.removeItem(KEY),
+    }),
+  clear: () => del(KEY),
 };

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 // React Native's URL neither validates nor normalises, so an address is read by its pattern.
 const SECURE = /^https:\/\/([a-z\d]([a-z\d.-]*[a-z\d])?|\[[a-f\d:]+\])(:\d{1,5})?$/;
-const LOOPBACK = /^http:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d{1,5})?$/;
+const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d{1,5})?$/;
 
 /** @param {string} typed */
 function normalise(typed) {
