@@ -45,6 +45,15 @@ function apiCalls(page) {
   return calls;
 }
 
+/** Calls a method of the store that the app keeps its sign-in in. */
+const storedSignIns = (page, method) =>
+  page.evaluate(async (name) => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const db = await resultOf(indexedDB.open('keyval-store'));
+    return resultOf(db.transaction('keyval', 'readwrite').objectStore('keyval')[name]());
+  }, method);
+
 test('Welcome shows once, and a guest sends nothing', async ({ page }) => {
   const calls = apiCalls(page);
   await page.goto('/');
@@ -157,6 +166,7 @@ test('signing out leaves nothing on any screen, and signing in brings it back', 
   const calls = apiCalls(page);
   expect(await page.content()).not.toMatch(/Private|@example/);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Private|Token/);
+  expect(await storedSignIns(page, 'getAll')).toEqual([]);
   await page.reload();
   await text(page, 'No notes yet').waitFor();
   expect(calls.filter((url) => !url.endsWith('/logout'))).toEqual([]);
@@ -249,7 +259,7 @@ test('another account signs in only after the last has signed out, and gets noth
   server,
 }) => {
   await signUp(page, server);
-  await page.evaluate(() => localStorage.removeItem('signIn'));
+  await storedSignIns(page, 'clear');
   await page.reload();
   await addNote(page, 'The first account’s');
   await press(page, /Sign in again/);
@@ -359,7 +369,7 @@ const TOUR = {
     press(page, 'Change password').then(() => field(page, 'New password').fill('new')),
   deleteAccount: (page) => press(page, 'Close', 'Delete account'),
   paused: async (page, _server, enlarge) => {
-    await page.evaluate(() => localStorage.removeItem('signIn'));
+    await storedSignIns(page, 'clear');
     await page.goto('/');
     await enlarge();
     await addNote(page, 'Not yet sent');
