@@ -26,7 +26,7 @@ export function useAutosave(form, opened, scanner, setFields) {
   const { origin } = opened;
   const dispatch = useAppDispatch();
   const notify = useNotify();
-  const { lifecycle, parking } = useServices();
+  const { journal, lifecycle, parking } = useServices();
   const [status, setStatus] = useState(
     /** @type {QueueStatus} */ ({ state: origin === 'parked' ? 'pending' : 'clean' }),
   );
@@ -62,14 +62,16 @@ export function useAutosave(form, opened, scanner, setFields) {
   );
 
   useEffect(() => {
-    if (origin === 'parked') saver.resave();
+    if (origin === 'parked') saver.saveAsOpened();
   }, [origin, saver]);
   const outsideChanges = useOutsideChanges();
   const seenChanges = useRef(outsideChanges);
   useEffect(() => {
-    if (seenChanges.current !== outsideChanges && isStored) saver.resave();
+    // If it cannot be read, the next save merges it all the same.
+    if (seenChanges.current !== outsideChanges && (isStored || origin !== 'new'))
+      journal.readDraft(opened.draft.id).then(saver.catchUp, () => {});
     seenChanges.current = outsideChanges;
-  }, [isStored, outsideChanges, saver]);
+  }, [isStored, journal, opened, origin, outsideChanges, saver]);
   useEffect(
     () =>
       form.subscribe({ formState: { values: true }, callback: ({ values }) => saver.take(values) }),

@@ -2,7 +2,7 @@
 /** @import { QueueStatus } from './saveQueue.js' */
 import isEqual from 'lodash/isEqual.js';
 import pickBy from 'lodash/pickBy.js';
-import { contentOf, isSameContent } from '../journal/entry.js';
+import { contentOf, isSameContent, isSameNote } from '../journal/entry.js';
 import { currentLinks } from '../journal/links.js';
 import { mergeEntry } from '../journal/merge.js';
 import { addTags } from '../journal/tags.js';
@@ -120,8 +120,13 @@ export function createNoteSaver({ opened, scanner, write, parking, onStatus, onM
 
   return {
     flush: queue.flush,
-    /** Saves though nothing was typed, which also brings back what changed in the database. */
-    resave: queue.rewrite,
+    /** For a draft that was opened from its parking place. */
+    saveAsOpened: queue.rewrite,
+    /** A save brings back whatever has changed in the database. @param {Draft | null} stored Null if deleted. */
+    catchUp(stored) {
+      const isInStep = stored ? base && isSameNote(stored, base) : base?.deletedAt;
+      if (!isInStep) queue.rewrite();
+    },
     /** Resolves to whether all that is unsaved is now parked. */
     park,
     /** @param {Draft} next */

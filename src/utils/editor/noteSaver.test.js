@@ -137,7 +137,7 @@ describe('a change under the editor', () => {
     await journal.write({ ...editor.form, body: 'one Rom 16:25' }, 'KJV');
     for (const isDeleted of [false, true]) {
       await journal.setDeleted({ id: editor.id, isDeleted });
-      editor.saver.resave();
+      editor.saver.catchUp(await editor.stored());
       await wait(2000);
       expect(editor.form.body).toBe('one Rom 16:25');
     }
