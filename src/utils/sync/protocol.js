@@ -13,7 +13,7 @@ import { TRANSLATIONS, convertVerse, isNumbered } from '../scripture/numbering.j
  */
 
 /** A page is small enough for a phone to take in between two saves. One record may be larger. */
-export const PAGE = { records: 250, size: 300000 };
+export const PAGE = { records: 250, size: 150000 };
 export const POSITION_ID = 'place';
 const MOST_WRITERS = 1000;
 
